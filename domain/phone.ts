@@ -1,0 +1,14 @@
+import { getCountries, getCountryCallingCode, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+
+/** Returns the E.164 form of a typed number, or null. A national number gets `phonePrefix`, such as `+221`. */
+export function normalizePhone(text: string, phonePrefix: string): string | null {
+  const defaultCountry = getCountries().find(
+    (country) => `+${getCountryCallingCode(country)}` === phonePrefix,
+  );
+  const phone = parsePhoneNumberFromString(text.trim().replace(/^00/, '+'), defaultCountry);
+  return phone?.isPossible() ? phone.number : null;
+}
+
+export function formatPhone(phone: string): string {
+  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+}

@@ -1,0 +1,46 @@
+import type { RecordType } from '@/domain/records/record-types';
+import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
+import type { Timestamp } from '@/domain/time';
+
+export type ActivityAction =
+  | 'sale_voided'
+  | 'product_created'
+  | 'product_deleted'
+  | 'price_changed'
+  | 'stock_adjusted'
+  | 'vat_rate_changed';
+
+/** Holds values, not sentences, so that each reader sees the entry in their own language. */
+export type ActivityDescription = {
+  action: ActivityAction;
+  entityType: RecordType;
+  entityId: string;
+  /** The entity's name or number at the time. */
+  summary: string;
+  oldValue: number | null;
+  newValue: number | null;
+  note: string | null;
+};
+
+/** Its id is the id of the change that it describes. */
+export type ActivityEntry = BaseRecord & ActivityDescription & { userId: string; at: Timestamp };
+
+export const activityRecord: RecordDefinition<ActivityEntry> = { group: 'team' };
+
+export function createActivity(
+  action: ActivityAction,
+  entity: { type: RecordType; id: string; summary: string },
+  details: Partial<Pick<ActivityDescription, 'oldValue' | 'newValue' | 'note'>> = {},
+): ActivityDescription {
+  const { type, id, summary } = entity;
+  return {
+    action,
+    entityType: type,
+    entityId: id,
+    summary,
+    oldValue: null,
+    newValue: null,
+    note: null,
+    ...details,
+  };
+}

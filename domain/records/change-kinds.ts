@@ -1,0 +1,33 @@
+import type { z } from 'zod';
+
+import {
+  archiveCustomerChange,
+  createCustomerChange,
+  deleteCustomerChange,
+  updateCustomerChange,
+} from '@/domain/records/customer';
+import { createProductChange, deleteProductChange, updateProductChange } from '@/domain/records/product';
+import { createProductCostChange } from '@/domain/records/product-cost';
+import { createSaleChange } from '@/domain/records/sale';
+import { voidSaleChange } from '@/domain/records/sale-void';
+import { createStockAdjustmentChange } from '@/domain/records/stock-adjustment';
+import { updateStoreChange } from '@/domain/records/store';
+
+export const CHANGE_DEFINITIONS = {
+  update_store: updateStoreChange,
+  create_product: createProductChange,
+  update_product: updateProductChange,
+  delete_product: deleteProductChange,
+  create_product_cost: createProductCostChange,
+  create_stock_adjustment: createStockAdjustmentChange,
+  create_customer: createCustomerChange,
+  update_customer: updateCustomerChange,
+  archive_customer: archiveCustomerChange,
+  delete_customer: deleteCustomerChange,
+  create_sale: createSaleChange,
+  void_sale: voidSaleChange,
+};
+
+export type ChangeKind = keyof typeof CHANGE_DEFINITIONS;
+
+export type ChangeData<Kind extends ChangeKind> = z.output<(typeof CHANGE_DEFINITIONS)[Kind]['schema']>;

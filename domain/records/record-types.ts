@@ -1,0 +1,52 @@
+import { activityRecord, type ActivityEntry } from '@/domain/records/activity';
+import { customerRecord, type Customer } from '@/domain/records/customer';
+import { productRecord, type Product } from '@/domain/records/product';
+import { productCostRecord, type ProductCost } from '@/domain/records/product-cost';
+import { saleRecord, setAsideSaleRecord, type Sale, type SetAsideSale } from '@/domain/records/sale';
+import { saleVoidRecord, type SaleVoid } from '@/domain/records/sale-void';
+import { stockAdjustmentRecord, type StockAdjustment } from '@/domain/records/stock-adjustment';
+import { storeRecord, type Store } from '@/domain/records/store';
+import { memberRecord, roleRecord, type Member, type Role } from '@/domain/records/team';
+import { combineEffects, type Effects } from '@/domain/sync/effects';
+import type { EditableRecord, RecordDefinition } from '@/domain/sync/record';
+
+export type RecordMap = {
+  store: Store;
+  role: Role;
+  member: Member;
+  product: Product;
+  productCost: ProductCost;
+  stockAdjustment: StockAdjustment;
+  customer: Customer;
+  sale: Sale;
+  saleVoid: SaleVoid;
+  setAsideSale: SetAsideSale;
+  activity: ActivityEntry;
+};
+
+export type RecordType = keyof RecordMap;
+
+export type EditableRecordType = {
+  [Type in RecordType]: RecordMap[Type] extends EditableRecord ? Type : never;
+}[RecordType];
+
+export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<RecordMap[Type]> } = {
+  store: storeRecord,
+  role: roleRecord,
+  member: memberRecord,
+  product: productRecord,
+  productCost: productCostRecord,
+  stockAdjustment: stockAdjustmentRecord,
+  customer: customerRecord,
+  sale: saleRecord,
+  saleVoid: saleVoidRecord,
+  setAsideSale: setAsideSaleRecord,
+  activity: activityRecord,
+};
+
+export const RECORD_TYPES = Object.keys(RECORD_DEFINITIONS) as RecordType[];
+
+export function deriveEffects<Type extends RecordType>(type: Type, records: RecordMap[Type][]): Effects {
+  const definition: RecordDefinition<RecordMap[Type]> = RECORD_DEFINITIONS[type];
+  return combineEffects(definition.deriveEffects ? records.map(definition.deriveEffects) : []);
+}

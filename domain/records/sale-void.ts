@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { LIMITS } from '@/domain/limits';
+import { createActivity } from '@/domain/records/activity';
+import { deriveSaleEffects, type Sale } from '@/domain/records/sale';
+import { idSchema, noteSchema } from '@/domain/schemas';
+import { defineCreate, requireRecord } from '@/domain/sync/change-definition';
+import { negateEffects } from '@/domain/sync/effects';
+import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
+import { backdatedMovementsSchema, stampReversal, type BackdatedMovement } from '@/domain/sync/reversal';
+import { getBusinessDay, type BusinessDay } from '@/domain/time';
+
+/** Its id is the sale's id, so a sale has one void however many devices void it. */
+export type SaleVoid = BaseRecord & {
+  reason: string;
+  businessDay: BusinessDay;
+  backdatedMovements: BackdatedMovement[];
+  /** A copy, which makes the void's effects independent of the order in which records arrive. */
+  sale: Sale;
+};
+
+export const saleVoidRecord: RecordDefinition<SaleVoid> = {
+  group: 'history',
+  deriveEffects(saleVoid) {
+    const effects = negateEffects(deriveSaleEffects(saleVoid.sale));
+    return { ...effects, movements: stampReversal(effects.movements, saleVoid) };
+  },
+};
+
+export const voidSaleChange = defineCreate({
+  recordType: 'saleVoid',
+  schema: z.strictObject({
+    saleId: idSchema,
+    reason: noteSchema,
+    backdatedMovements: backdatedMovementsSchema.max(LIMITS.saleLineCount),
+  }),
+  permissions: ['void_sale'],
+  getRecordId: (data) => data.saleId,
+  getReference: (data) => ({ type: 'sale', id: data.saleId }),
+  buildFields(input) {
+    const { data, at } = input.change;
+    return {
+      reason: data.reason,
+      businessDay: getBusinessDay(at, input.store.timeZone),
+      backdatedMovements: data.backdatedMovements,
+      sale: requireRecord(input, { type: 'sale', id: data.saleId }),
+    };
+  },
+  describeActivity: ({ sale, reason }) =>
+    createActivity(
+      'sale_voided',
+      { type: 'sale', id: sale.id, summary: sale.number },
+      { oldValue: sale.total, note: reason },
+    ),
+});

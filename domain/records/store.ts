@@ -1,0 +1,81 @@
+import { z } from 'zod';
+
+import { COUNTRY_CODES } from '@/domain/countries';
+import { CURRENCIES, convertToMinorUnits, type CurrencyCode } from '@/domain/currencies';
+import { createActivity } from '@/domain/records/activity';
+import type { RecordType } from '@/domain/records/record-types';
+import {
+  codeSchema,
+  currencySchema,
+  moneySchema,
+  nameSchema,
+  noteSchema,
+  vatRateSchema,
+  wholeUnitCountSchema,
+} from '@/domain/schemas';
+import { defineUpdate } from '@/domain/sync/change-definition';
+import type { EditableRecord, RecordDefinition } from '@/domain/sync/record';
+import { RefusalError } from '@/domain/sync/refusal';
+import { isTimeZone } from '@/domain/time';
+
+/** The fields of the Create store form. */
+export const storeSetupSchema = z.strictObject({
+  name: nameSchema,
+  country: z.enum(COUNTRY_CODES),
+  currency: currencySchema,
+  vatRatePct: vatRateSchema,
+  timeZone: codeSchema.refine(isTimeZone, 'Expected an IANA time zone'),
+  phonePrefix: z.string().regex(/^\+[1-9]\d{0,2}$/),
+  defaultLowStock: wholeUnitCountSchema,
+});
+
+export const loyaltyRulesSchema = z.object({
+  loyaltyEarnPer: moneySchema.positive(),
+  loyaltyPointValue: moneySchema.positive(),
+  loyaltyMinRedeem: wholeUnitCountSchema,
+});
+
+export const storeFieldsSchema = storeSetupSchema.extend({
+  ...loyaltyRulesSchema.shape,
+  phone: codeSchema.nullable(),
+  address: noteSchema.nullable(),
+  taxNumber: codeSchema.nullable(),
+  receiptFooter: noteSchema.nullable(),
+});
+
+export type StoreSetup = z.infer<typeof storeSetupSchema>;
+export type LoyaltyRules = z.infer<typeof loyaltyRulesSchema>;
+export type StoreFields = z.infer<typeof storeFieldsSchema>;
+export type Store = EditableRecord & StoreFields;
+
+/** The store's currency is fixed once it has a record of one of these types. */
+export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale'];
+
+export function createCurrencyLockedError(currency: CurrencyCode): RefusalError {
+  return new RefusalError(
+    'currency_locked',
+    `currency cannot become ${currency} once the store has recorded amounts`,
+  );
+}
+
+/** Returns 1% of the amount spent, in every currency. */
+export function getDefaultLoyaltyRules(currency: CurrencyCode): LoyaltyRules {
+  const loyaltyEarnPer = convertToMinorUnits(CURRENCIES[currency].smallPurchase, currency);
+  return { loyaltyEarnPer, loyaltyPointValue: loyaltyEarnPer / 100, loyaltyMinRedeem: 50 };
+}
+
+export const storeRecord: RecordDefinition<Store> = { group: 'catalogue' };
+
+export const updateStoreChange = defineUpdate({
+  recordType: 'store',
+  fieldsSchema: storeFieldsSchema.partial(),
+  permissions: ['settings'],
+  describeActivity(store, previous) {
+    if (store.vatRatePct === previous.vatRatePct) return null;
+    return createActivity(
+      'vat_rate_changed',
+      { type: 'store', id: store.id, summary: store.name },
+      { oldValue: previous.vatRatePct, newValue: store.vatRatePct },
+    );
+  },
+});

@@ -1,0 +1,49 @@
+/** An instant as `Date.toISOString()` writes it. Timestamps sort correctly as strings. */
+export type Timestamp = string;
+
+/** A calendar day in the store's time zone, as `YYYY-MM-DD`. */
+export type BusinessDay = string;
+
+/** Constructing a formatter is slow on Android, so there is one per time zone. */
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+function createFormatter(timeZone: string): Intl.DateTimeFormat {
+  return new Intl.DateTimeFormat('en-US', {
+    timeZone,
+    hour12: false,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+  });
+}
+
+export function isTimeZone(timeZone: string): boolean {
+  try {
+    createFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function formatTimestamp(timeMs: number): Timestamp {
+  return new Date(timeMs).toISOString();
+}
+
+/** The local date and time of `at` in `timeZone`, as `YYYY-MM-DDTHH:mm`. */
+export function getLocalDateTime(at: Timestamp, timeZone: string): string {
+  const formatter = formattersByTimeZone.get(timeZone) ?? createFormatter(timeZone);
+  formattersByTimeZone.set(timeZone, formatter);
+  const parts = Object.fromEntries(
+    formatter.formatToParts(new Date(at)).map((part) => [part.type, part.value]),
+  );
+  // With `hour12: false`, some ICU versions write midnight as hour 24.
+  const hour = parts.hour === '24' ? '00' : parts.hour;
+  return `${parts.year}-${parts.month}-${parts.day}T${hour}:${parts.minute}`;
+}
+
+export function getBusinessDay(at: Timestamp, timeZone: string): BusinessDay {
+  return getLocalDateTime(at, timeZone).slice(0, 10);
+}
