@@ -1,0 +1,28 @@
+import type { Inbox } from '@/dev/stand-ins/inbox';
+import type { Clock } from '@/lib/capabilities';
+import { systemClock } from '@/platform/system-time';
+import { readServerConfig } from '@/server/config';
+import { createSmtpSender } from '@/server/mail/smtp-sender';
+import { startServer, type RunningServer } from '@/server/start-server';
+
+export type LocalServerOptions = {
+  databaseUrl: string;
+  inbox: Inbox;
+  clock?: Clock;
+  webDirectory?: string;
+  environment?: Record<string, string>;
+};
+
+/** The real server on a free loopback port, sending its mail to `inbox`. */
+export function startLocalServer(options: LocalServerOptions): Promise<RunningServer> {
+  const { databaseUrl, inbox, clock = systemClock, webDirectory, environment } = options;
+  const config = readServerConfig({
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: inbox.smtpUrl,
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    AUTH_REQUESTS_PER_MINUTE: '100000',
+    ...environment,
+  });
+  return startServer({ config, clock, webDirectory, mailSender: createSmtpSender(config) });
+}

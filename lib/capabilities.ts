@@ -1,0 +1,73 @@
+import type { DatabaseFiles } from '@/lib/database/driver';
+
+export type Unsubscribe = () => void;
+
+export type Clock = {
+  /** Wall-clock time in milliseconds since the Unix epoch. It can jump in either direction. */
+  getTimeMs: () => number;
+};
+
+export type Timers = {
+  /** Calls `callback` once after `delayMs` and returns a function that cancels the call. */
+  startTimer: (callback: () => void, delayMs: number) => () => void;
+};
+
+export type HttpRequest = {
+  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
+  url: string;
+  headers: Record<string, string>;
+  body?: string;
+  /** The transport sends `body` gzip-compressed and sets `Content-Encoding`. */
+  shouldCompressBody: boolean;
+  signal: AbortSignal;
+};
+
+export type HttpResponse = { status: number; body: string };
+
+export type HttpTransport = {
+  /** Resolves for every HTTP status. Rejects on a network failure or when `signal` aborts. */
+  sendRequest: (request: HttpRequest) => Promise<HttpResponse>;
+};
+
+export type Connectivity = {
+  /** A hint from the operating system. It may wake sync but never prevents a request. */
+  getIsOnline: () => Promise<boolean>;
+  addListener: (listener: (isOnline: boolean) => void) => Unsubscribe;
+};
+
+export type Lifecycle = {
+  addListener: (listener: (state: 'foreground' | 'background') => void) => Unsubscribe;
+};
+
+/** Names contain only letters, digits, `.`, `-` and `_`. Values stay under 2 kB. */
+export type SecretStorage = {
+  getSecret: (name: string) => Promise<string | null>;
+  setSecret: (name: string, value: string) => Promise<void>;
+  deleteSecret: (name: string) => Promise<void>;
+};
+
+export type Locks = {
+  /** Runs `task` while no other task holds `name`, in any window of the app. */
+  runExclusively: <Result>(name: string, task: () => Promise<Result>) => Promise<Result>;
+};
+
+/** What the services need from a device. Node, the browser and the phone each implement it. */
+export type ServiceCapabilities = {
+  clock: Clock;
+  timers: Timers;
+  /** Cryptographically secure. */
+  getRandomBytes: (byteCount: number) => Uint8Array;
+  http: HttpTransport;
+  connectivity: Connectivity;
+  lifecycle: Lifecycle;
+  secrets: SecretStorage;
+  locks: Locks;
+  databaseFiles: DatabaseFiles;
+  /** The server's base URL without a trailing slash, set at build time. */
+  defaultServerUrl: string;
+  /** A label that a person recognizes in a list of devices, such as the phone model. */
+  deviceName: string;
+};
+
+/** What an entry point hands to the app. */
+export type Capabilities = ServiceCapabilities;

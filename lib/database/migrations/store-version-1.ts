@@ -1,0 +1,104 @@
+import type { Migration } from '@/lib/database/migrate';
+
+const RECORD = `id TEXT PRIMARY KEY, storeId TEXT NOT NULL, createdAt TEXT NOT NULL, updatedAt TEXT NOT NULL,
+  createdBy TEXT NOT NULL, deleted INTEGER NOT NULL, version INTEGER NOT NULL`;
+
+const EDITABLE_RECORD = `${RECORD}, fieldStamps TEXT NOT NULL`;
+
+const STORE_TABLES = [
+  `CREATE TABLE stores (${EDITABLE_RECORD},
+    name TEXT NOT NULL, country TEXT NOT NULL, currency TEXT NOT NULL, vatRatePct REAL NOT NULL,
+    timeZone TEXT NOT NULL, phonePrefix TEXT NOT NULL, defaultLowStock INTEGER NOT NULL,
+    loyaltyEarnPer INTEGER NOT NULL, loyaltyPointValue INTEGER NOT NULL, loyaltyMinRedeem INTEGER NOT NULL,
+    phone TEXT, address TEXT, taxNumber TEXT, receiptFooter TEXT) STRICT`,
+  `CREATE TABLE roles (${EDITABLE_RECORD}, name TEXT NOT NULL, preset TEXT, permissions TEXT NOT NULL) STRICT`,
+  `CREATE TABLE members (${RECORD},
+    userId TEXT NOT NULL, displayName TEXT NOT NULL, roleId TEXT NOT NULL, active INTEGER NOT NULL) STRICT`,
+  `CREATE TABLE activity_entries (${RECORD},
+    userId TEXT NOT NULL, action TEXT NOT NULL, entityType TEXT NOT NULL, entityId TEXT NOT NULL,
+    summary TEXT NOT NULL, oldValue REAL, newValue REAL, note TEXT, at TEXT NOT NULL) STRICT`,
+  `CREATE TABLE drafts (
+    userId TEXT NOT NULL, name TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (userId, name)) STRICT`,
+];
+
+const STOCK_TABLES = [
+  `CREATE TABLE products (${EDITABLE_RECORD},
+    name TEXT NOT NULL, sku TEXT, barcode TEXT, category TEXT, unit TEXT NOT NULL, salePrice INTEGER NOT NULL,
+    priceCurrency TEXT NOT NULL, lowStockThreshold INTEGER, vatExempt INTEGER NOT NULL,
+    archived INTEGER NOT NULL, foldedName TEXT NOT NULL, searchText TEXT NOT NULL) STRICT`,
+  'CREATE INDEX products_by_name ON products (deleted, archived, foldedName, searchText)',
+  'CREATE INDEX products_by_category ON products (deleted, archived, category, foldedName)',
+  'CREATE INDEX products_by_barcode ON products (barcode) WHERE barcode IS NOT NULL',
+  'CREATE INDEX products_by_sku ON products (sku) WHERE sku IS NOT NULL',
+  `CREATE TABLE product_costs (${RECORD},
+    productId TEXT NOT NULL, amount INTEGER NOT NULL, qty INTEGER NOT NULL, currency TEXT NOT NULL) STRICT`,
+  'CREATE INDEX product_costs_by_product ON product_costs (productId, createdAt)',
+  `CREATE TABLE stock_adjustments (${RECORD},
+    productId TEXT NOT NULL, delta INTEGER NOT NULL, cause TEXT NOT NULL, note TEXT) STRICT`,
+  `CREATE TABLE stock_movements (
+    productId TEXT NOT NULL, at TEXT NOT NULL, refId TEXT NOT NULL, reason TEXT NOT NULL,
+    delta INTEGER NOT NULL, counted INTEGER,
+    PRIMARY KEY (productId, at, refId, reason)) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX stock_movements_by_count ON stock_movements (productId, at, refId) WHERE counted IS NOT NULL',
+];
+
+const SALES_TABLES = [
+  `CREATE TABLE customers (${EDITABLE_RECORD},
+    name TEXT NOT NULL, phone TEXT, note TEXT, archived INTEGER NOT NULL, searchText TEXT NOT NULL) STRICT`,
+  'CREATE INDEX customers_by_name ON customers (deleted, archived, searchText)',
+  'CREATE INDEX customers_by_phone ON customers (phone) WHERE phone IS NOT NULL',
+  `CREATE TABLE sales (${RECORD},
+    number TEXT NOT NULL, businessDay TEXT NOT NULL, currency TEXT NOT NULL, customerId TEXT, customerName TEXT,
+    cartDiscountType TEXT, cartDiscountValue REAL NOT NULL, subtotal INTEGER NOT NULL,
+    discountTotal INTEGER NOT NULL, vatTotal INTEGER NOT NULL, total INTEGER NOT NULL, vatRatePct REAL NOT NULL,
+    paymentMethod TEXT NOT NULL, tendered INTEGER NOT NULL, change INTEGER NOT NULL,
+    loyaltyEarnPer INTEGER NOT NULL, loyaltyPointValue INTEGER NOT NULL, pointsEarned INTEGER NOT NULL,
+    pointsRedeemed INTEGER NOT NULL, receiptCounter INTEGER, lines TEXT NOT NULL) STRICT`,
+  'CREATE INDEX sales_by_day ON sales (businessDay, createdAt)',
+  'CREATE INDEX sales_by_cashier ON sales (createdBy, businessDay, createdAt)',
+  'CREATE INDEX sales_by_customer ON sales (customerId, businessDay, createdAt) WHERE customerId IS NOT NULL',
+  'CREATE INDEX sales_by_counter ON sales (receiptCounter)',
+  `CREATE TABLE sale_voids (${RECORD},
+    reason TEXT NOT NULL, businessDay TEXT NOT NULL, backdatedMovements TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
+  `CREATE TABLE set_aside_sales (${RECORD}, reason TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
+  `CREATE TABLE daily_totals (
+    businessDay TEXT NOT NULL, metric TEXT NOT NULL, dimension TEXT NOT NULL, amount INTEGER NOT NULL,
+    PRIMARY KEY (businessDay, metric, dimension)) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE product_totals (
+    period TEXT NOT NULL, productId TEXT NOT NULL, lineCount INTEGER NOT NULL, qty INTEGER NOT NULL,
+    revenue INTEGER NOT NULL, vat INTEGER NOT NULL,
+    PRIMARY KEY (period, productId)) STRICT, WITHOUT ROWID`,
+];
+
+const SYNC_TABLES = [
+  `CREATE TABLE device_state (
+    installationKey TEXT, deviceId TEXT, receiptPrefix TEXT, receiptCounter INTEGER NOT NULL DEFAULT 0,
+    clockOffsetMs INTEGER NOT NULL DEFAULT 0, lastStampMs INTEGER NOT NULL DEFAULT 0,
+    lastSequence INTEGER NOT NULL DEFAULT 0) STRICT`,
+  'INSERT INTO device_state DEFAULT VALUES',
+  `CREATE TABLE pull_state (
+    cursor TEXT NOT NULL DEFAULT '', isCatalogueReady INTEGER NOT NULL DEFAULT 0,
+    historyPct INTEGER NOT NULL DEFAULT 0, lastSyncedAt TEXT) STRICT`,
+  'INSERT INTO pull_state DEFAULT VALUES',
+  `CREATE TABLE outbox (
+    sequence INTEGER NOT NULL PRIMARY KEY, id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL, authorId TEXT NOT NULL,
+    at TEXT NOT NULL, recordType TEXT NOT NULL, recordId TEXT NOT NULL, referenceId TEXT,
+    isBulk INTEGER NOT NULL, state TEXT NOT NULL, refusalCount INTEGER NOT NULL, refusalReason TEXT,
+    isolatedFailureCount INTEGER NOT NULL, acknowledgedVersion INTEGER, acknowledgedAt TEXT,
+    data TEXT NOT NULL) STRICT`,
+  'CREATE INDEX outbox_by_record ON outbox (recordId)',
+  'CREATE INDEX outbox_by_state ON outbox (state, isolatedFailureCount, isBulk)',
+  `CREATE TABLE balances (
+    subjectId TEXT NOT NULL, ledger TEXT NOT NULL, amount INTEGER NOT NULL, countedAt TEXT,
+    PRIMARY KEY (subjectId, ledger)) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE server_balances (
+    subjectId TEXT NOT NULL, ledger TEXT NOT NULL, amount INTEGER NOT NULL, countedAt TEXT,
+    version INTEGER NOT NULL, PRIMARY KEY (subjectId, ledger)) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE pending_entries (
+    subjectId TEXT NOT NULL, ledger TEXT NOT NULL, sequence INTEGER NOT NULL, at TEXT NOT NULL,
+    delta INTEGER NOT NULL, counted INTEGER, PRIMARY KEY (subjectId, ledger, sequence)) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE base_records (
+    type TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL, PRIMARY KEY (type, id)) STRICT`,
+];
+
+export const STORE_VERSION_1: Migration = [...STORE_TABLES, ...STOCK_TABLES, ...SALES_TABLES, ...SYNC_TABLES];

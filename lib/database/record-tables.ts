@@ -1,0 +1,67 @@
+import { getTableColumns } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import { parseReceiptNumber } from '@/domain/receipt-number';
+import type { RecordMap, RecordType } from '@/domain/records/record-types';
+import { foldText } from '@/domain/text';
+import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import type { Database } from '@/lib/database/database';
+import { customers, sales, saleVoids, setAsideSales } from '@/lib/database/schema/sales';
+import { productCosts, products, stockAdjustments } from '@/lib/database/schema/stock';
+import { activityEntries, members, roles, stores } from '@/lib/database/schema/store';
+import { buildSearchText } from '@/lib/database/search';
+
+const DERIVED_COLUMNS = ['foldedName', 'searchText', 'receiptCounter'] as const;
+
+type RecordTable<StoredRecord> = {
+  table: SQLiteTable & { id: SQLiteColumn; $inferSelect: StoredRecord };
+  deriveColumns?: (record: StoredRecord) => Partial<Record<(typeof DERIVED_COLUMNS)[number], unknown>>;
+};
+
+export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]> } = {
+  store: { table: stores },
+  role: { table: roles },
+  member: { table: members },
+  product: {
+    table: products,
+    deriveColumns: ({ name, sku, barcode }) => ({
+      foldedName: foldText(name),
+      searchText: buildSearchText([name, sku, barcode]),
+    }),
+  },
+  productCost: { table: productCosts },
+  stockAdjustment: { table: stockAdjustments },
+  customer: {
+    table: customers,
+    deriveColumns: ({ name, phone }) => ({ searchText: buildSearchText([name, phone]) }),
+  },
+  sale: {
+    table: sales,
+    deriveColumns: (sale) => ({ receiptCounter: parseReceiptNumber(sale.number).counter }),
+  },
+  saleVoid: { table: saleVoids },
+  setAsideSale: { table: setAsideSales },
+  activity: { table: activityEntries },
+};
+
+export async function selectRecords<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  ids: string[],
+): Promise<RecordMap[Type][]> {
+  const { table }: Pick<RecordTable<unknown>, 'table'> = RECORD_TABLES[type];
+  const fields: Record<string, SQLiteColumn> = { ...getTableColumns(table) };
+  for (const name of DERIVED_COLUMNS) delete fields[name];
+  const rows = await database.orm.select(fields).from(table).where(isAnyOf(table.id, ids));
+  return rows as RecordMap[Type][];
+}
+
+export function upsertRecords<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  records: RecordMap[Type][],
+): Promise<void> {
+  const { table, deriveColumns } = RECORD_TABLES[type];
+  const rows = records.map((record) => ({ ...record, ...deriveColumns?.(record) }));
+  return upsertRows(database, table, rows);
+}

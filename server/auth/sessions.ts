@@ -1,0 +1,117 @@
+import { and, eq, isNull, lt, lte, ne, type SQL } from 'drizzle-orm';
+
+import type { TokenPair } from '@/domain/account/protocol';
+import { ApiError } from '@/domain/api-error';
+import { formatTimestamp, type Timestamp } from '@/domain/time';
+import { generateToken, hashSecret } from '@/server/auth/secrets';
+import type { ServerContext } from '@/server/context';
+import { sessions, tokenPairs } from '@/server/database/schema/accounts';
+
+const HOUR_MS = 3_600_000;
+const SESSION_TOKEN_LIFETIME_MS = HOUR_MS;
+const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * HOUR_MS;
+/** A superseded refresh token that arrives within this time is a delayed request, not a stolen token. */
+const SUPERSEDED_GRACE_MS = HOUR_MS;
+
+export type Session = { id: string; userId: string };
+
+type IssuedPair = typeof tokenPairs.$inferSelect & { userId: string };
+
+function createAuthenticationError(tokenName: string): ApiError {
+  return new ApiError('unauthenticated', `${tokenName} is missing, expired or revoked`);
+}
+
+function isOlderThan(context: ServerContext, at: Timestamp, ageMs: number): boolean {
+  return context.clock.getTimeMs() - Date.parse(at) > ageMs;
+}
+
+async function issueTokenPair(
+  context: ServerContext,
+  sessionId: string,
+  generation: number,
+): Promise<TokenPair> {
+  const pair = { sessionToken: generateToken(), refreshToken: generateToken() };
+  await context.database.insert(tokenPairs).values({
+    sessionTokenHash: hashSecret(pair.sessionToken),
+    refreshTokenHash: hashSecret(pair.refreshToken),
+    sessionId,
+    generation,
+    issuedAt: formatTimestamp(context.clock.getTimeMs()),
+  });
+  return pair;
+}
+
+async function findTokenPair(context: ServerContext, condition: SQL): Promise<IssuedPair | null> {
+  const [row] = await context.database
+    .select({ pair: tokenPairs, userId: sessions.userId })
+    .from(tokenPairs)
+    .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
+    .where(condition);
+  return row ? { ...row.pair, userId: row.userId } : null;
+}
+
+/** Earlier pairs stay valid until `pair` is first used, because the reply that carried it may have been lost. */
+async function recordFirstUse(context: ServerContext, pair: IssuedPair): Promise<void> {
+  if (pair.firstUsedAt !== null) return;
+  const nowMs = context.clock.getTimeMs();
+  const now = formatTimestamp(nowMs);
+  const isSameSession = eq(tokenPairs.sessionId, pair.sessionId);
+  await context.database
+    .update(tokenPairs)
+    .set({ supersededAt: now })
+    .where(
+      and(
+        isSameSession,
+        lte(tokenPairs.generation, pair.generation),
+        ne(tokenPairs.sessionTokenHash, pair.sessionTokenHash),
+        isNull(tokenPairs.supersededAt),
+      ),
+    );
+  await context.database
+    .update(tokenPairs)
+    .set({ firstUsedAt: now })
+    .where(eq(tokenPairs.sessionTokenHash, pair.sessionTokenHash));
+  await context.database
+    .delete(tokenPairs)
+    .where(and(isSameSession, lt(tokenPairs.issuedAt, formatTimestamp(nowMs - REFRESH_TOKEN_LIFETIME_MS))));
+}
+
+export async function startSession(context: ServerContext, userId: string): Promise<TokenPair> {
+  const id = crypto.randomUUID();
+  const createdAt = formatTimestamp(context.clock.getTimeMs());
+  await context.database.insert(sessions).values({ id, userId, createdAt });
+  return issueTokenPair(context, id, 0);
+}
+
+export async function endSession(context: ServerContext, sessionId: string): Promise<void> {
+  await context.database.delete(sessions).where(eq(sessions.id, sessionId));
+}
+
+export async function authenticateRequest(
+  context: ServerContext,
+  request: { headers: { authorization?: string } },
+): Promise<Session> {
+  const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+  const pair = await findTokenPair(context, eq(tokenPairs.sessionTokenHash, hashSecret(token)));
+  if (!pair || pair.supersededAt !== null || isOlderThan(context, pair.issuedAt, SESSION_TOKEN_LIFETIME_MS)) {
+    throw createAuthenticationError('The bearer token');
+  }
+  await recordFirstUse(context, pair);
+  return { id: pair.sessionId, userId: pair.userId };
+}
+
+export async function refreshSession(context: ServerContext, refreshToken: string): Promise<TokenPair> {
+  const pair = await findTokenPair(context, eq(tokenPairs.refreshTokenHash, hashSecret(refreshToken)));
+  if (!pair || isOlderThan(context, pair.issuedAt, REFRESH_TOKEN_LIFETIME_MS)) {
+    throw createAuthenticationError('refreshToken');
+  }
+  if (pair.supersededAt === null) {
+    await recordFirstUse(context, pair);
+    return issueTokenPair(context, pair.sessionId, pair.generation + 1);
+  }
+  if (!isOlderThan(context, pair.supersededAt, SUPERSEDED_GRACE_MS)) {
+    throw new ApiError('token_superseded', 'refreshToken has a successor that is already in use');
+  }
+  await endSession(context, pair.sessionId);
+  throw createAuthenticationError('refreshToken');
+}

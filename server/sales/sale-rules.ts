@@ -1,0 +1,29 @@
+import { hasConsistentTotals, type SaleFields } from '@/domain/records/sale';
+import { createBaseRecord } from '@/domain/sync/record';
+import { RefusalError } from '@/domain/sync/refusal';
+import type { DeviceAccess } from '@/server/stores/memberships';
+import type { RecordRules } from '@/server/sync/record-rules';
+import type { StoreWriter } from '@/server/sync/store-writer';
+
+export function createSaleRules(writer: StoreWriter, sender: DeviceAccess): RecordRules<'sale'> {
+  return {
+    resolveRecord({ change, record: sale, store }) {
+      if (sale.currency !== store.currency) {
+        throw new RefusalError(
+          'currency_mismatch',
+          `Sale currency ${sale.currency} is not ${store.currency}`,
+        );
+      }
+      if (!hasConsistentTotals(sale)) {
+        throw new RefusalError('totals_mismatch', `The totals of sale ${sale.id} do not match its lines`);
+      }
+      const sentFields = change.data as SaleFields;
+      const isUnaltered = sale.createdAt === change.at && sale.businessDay === sentFields.businessDay;
+      return { ...sale, originDeviceId: isUnaltered ? sender.deviceId : null };
+    },
+    setAsideRecord(sale, reason) {
+      const base = createBaseRecord(sale.id, sale.storeId, sender.userId, writer.issueTimestamp());
+      return writer.saveRecord('setAsideSale', { ...base, sale, reason });
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+
+import { registerAuthRoutes } from '@/server/auth/routes';
+import type { ServerConfig } from '@/server/config';
+import type { ServerContext, ServerDependencies } from '@/server/context';
+import { createPool, migrateDatabase } from '@/server/database/connection';
+import type { App } from '@/server/http/app-type';
+import { buildApp } from '@/server/http/build-app';
+import { serveWebApp } from '@/server/http/web-app';
+import { registerStoreRoutes } from '@/server/stores/routes';
+import { registerSyncRoutes } from '@/server/sync/routes';
+import { connectStoreEvents } from '@/server/sync/store-events';
+
+export type ServerOptions = ServerDependencies & {
+  config: ServerConfig;
+  /** The exported web app. Without it, only the API is served. */
+  webDirectory?: string;
+};
+
+export type RunningServer = { url: string; close: () => Promise<void> };
+
+export async function startServer({
+  config,
+  webDirectory,
+  ...dependencies
+}: ServerOptions): Promise<RunningServer> {
+  await migrateDatabase(config.DATABASE_URL);
+  const app = await buildApp(config);
+  const logConnectionError = (error: Error): void => app.log.warn(`PostgreSQL connection: ${error.message}`);
+  const pool = createPool(config.DATABASE_URL, logConnectionError);
+  const storeEvents = await connectStoreEvents(pool, config.DATABASE_URL, logConnectionError);
+  const context: ServerContext = { ...dependencies, database: drizzle(pool), storeEvents };
+  app.addHook('onClose', async () => {
+    await storeEvents.close();
+    await pool.end();
+  });
+
+  await app.register(async (api: App) => {
+    // Keeps shop data out of HTTP caches, which are not encrypted.
+    api.addHook('onRequest', async (_request, reply) => void reply.header('cache-control', 'no-store'));
+    api.get('/health', async () => {
+      await pool.query('SELECT 1');
+      return { ok: true };
+    });
+    registerAuthRoutes(api, context, config.AUTH_REQUESTS_PER_MINUTE);
+    registerStoreRoutes(api, context);
+    registerSyncRoutes(api, context);
+  });
+  if (webDirectory) await app.register(serveWebApp, { webDirectory });
+
+  try {
+    return { url: await app.listen({ host: config.HOST, port: config.PORT }), close: () => app.close() };
+  } catch (error) {
+    await app.close();
+    throw error;
+  }
+}

@@ -1,0 +1,77 @@
+import { and, eq } from 'drizzle-orm';
+
+import type { Membership } from '@/domain/account/protocol';
+import { ApiError } from '@/domain/api-error';
+import type { Permission } from '@/domain/permissions';
+import type { SyncQuery } from '@/domain/sync/protocol';
+import type { Session } from '@/server/auth/sessions';
+import type { ServerContext } from '@/server/context';
+import type { Queryable } from '@/server/database/connection';
+import { members, roles, sessionDevices, stores } from '@/server/database/schema/stores';
+
+/** What a session may do in one store. */
+export type StoreAccess = {
+  storeId: string;
+  userId: string;
+  active: boolean;
+  permissions: Permission[];
+  /** Null until the session calls `POST /devices` for the store. */
+  deviceId: string | null;
+};
+
+export type DeviceAccess = StoreAccess & { deviceId: string };
+
+const isMemberRole = and(eq(roles.storeId, members.storeId), eq(roles.id, members.roleId));
+
+export async function listMemberships(context: ServerContext, userId: string): Promise<Membership[]> {
+  return context.database
+    .select({
+      storeId: members.storeId,
+      storeName: stores.name,
+      userId: members.userId,
+      displayName: members.displayName,
+      roleId: members.roleId,
+      permissions: roles.permissions,
+    })
+    .from(members)
+    .innerJoin(roles, isMemberRole)
+    .innerJoin(stores, eq(stores.storeId, members.storeId))
+    .where(and(eq(members.userId, userId), eq(members.active, true)))
+    .orderBy(members.createdAt);
+}
+
+/** Also succeeds for a deactivated member, who may still hand in sales. */
+export async function getStoreAccess(
+  queryable: Queryable,
+  session: Session,
+  storeId: string,
+): Promise<StoreAccess> {
+  const [row] = await queryable
+    .select({ active: members.active, permissions: roles.permissions, deviceId: sessionDevices.deviceId })
+    .from(members)
+    .innerJoin(roles, isMemberRole)
+    .leftJoin(
+      sessionDevices,
+      and(eq(sessionDevices.storeId, members.storeId), eq(sessionDevices.sessionId, session.id)),
+    )
+    .where(and(eq(members.storeId, storeId), eq(members.id, session.userId)));
+  if (!row) throw new ApiError('not_a_member', `The account is not a member of store ${storeId}`);
+  return { ...row, storeId, userId: session.userId };
+}
+
+export function assertActive(access: StoreAccess): void {
+  if (!access.active)
+    throw new ApiError('member_deactivated', `The member is deactivated in store ${access.storeId}`);
+}
+
+export async function getDeviceAccess(
+  queryable: Queryable,
+  session: Session,
+  query: SyncQuery,
+): Promise<DeviceAccess> {
+  const access = await getStoreAccess(queryable, session, query.storeId);
+  if (access.deviceId !== query.deviceId) {
+    throw new ApiError('device_not_registered', `The session has not registered deviceId ${query.deviceId}`);
+  }
+  return { ...access, deviceId: query.deviceId };
+}

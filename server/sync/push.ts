@@ -1,0 +1,143 @@
+import { and, eq } from 'drizzle-orm';
+
+import { ApiError } from '@/domain/api-error';
+import { indexById } from '@/domain/collections';
+import type { RecordType } from '@/domain/records/record-types';
+import {
+  applyChange,
+  assertMayWrite,
+  getChangeDefinition,
+  getRecordKey,
+  listInputKeys,
+  parseChange,
+  type Change,
+} from '@/domain/sync/change';
+import { requireRecord } from '@/domain/sync/change-definition';
+import {
+  APPLIED_STATUS,
+  SET_ASIDE_STATUS,
+  type Acknowledgement,
+  type PushRequest,
+  type PushResponse,
+  type Refusal,
+  type SyncQuery,
+} from '@/domain/sync/protocol';
+import { REFUSAL_STATUSES, RefusalError } from '@/domain/sync/refusal';
+import { formatTimestamp, type Timestamp } from '@/domain/time';
+import type { Session } from '@/server/auth/sessions';
+import type { ServerContext } from '@/server/context';
+import { isAnyOf, writeRows } from '@/server/database/bulk-write';
+import { appliedChanges } from '@/server/database/schema/sync';
+import { getDeviceAccess, type DeviceAccess } from '@/server/stores/memberships';
+import { createRuleSet, type RecordRules, type RuleSet } from '@/server/sync/record-rules';
+import { writeToStore, type StoreWriter } from '@/server/sync/store-writer';
+
+type Push = { writer: StoreWriter; sender: DeviceAccess; ruleSet: RuleSet; receivedAt: Timestamp };
+
+export const acknowledgementFields = {
+  id: appliedChanges.id,
+  status: appliedChanges.status,
+  version: appliedChanges.version,
+};
+
+function convertToRefusal(id: string, error: unknown): Refusal {
+  if (!(error instanceof RefusalError)) throw error;
+  return { id, status: REFUSAL_STATUSES[error.reason], reason: error.reason, message: error.message };
+}
+
+function parseOrRefuse(value: { id: string }): Change | Refusal {
+  try {
+    return parseChange(value);
+  } catch (error) {
+    return convertToRefusal(value.id, error);
+  }
+}
+
+function assertAuthorized(sender: DeviceAccess, change: Change): void {
+  if (change.authorId !== sender.userId) {
+    throw new RefusalError('author_mismatch', `authorId ${change.authorId} is not the session's user`);
+  }
+  if (!sender.active) throw new RefusalError('member_deactivated', `Member ${sender.userId} is deactivated`);
+  assertMayWrite(sender.permissions, change.kind);
+}
+
+async function acceptChange(
+  { writer, sender, ruleSet, receivedAt }: Push,
+  change: Change,
+): Promise<Acknowledgement> {
+  const { id } = change;
+  const key = getRecordKey(change);
+  const previous = writer.findRecord(key);
+  if (previous && getChangeDefinition(change.kind).operation === 'create') {
+    // Another device already created this record, for example the void of the same sale.
+    assertAuthorized(sender, change);
+    return { id, status: APPLIED_STATUS, version: writer.issueVersion() };
+  }
+
+  const rules: RecordRules<RecordType> | undefined = ruleSet[key.type];
+  const store = requireRecord(writer, { type: 'store', id: writer.storeId });
+  const clampedChange = change.at > receivedAt ? { ...change, at: writer.issueTimestamp() } : change;
+  const changeContext = { store, deviceId: sender.deviceId, findRecord: writer.findRecord };
+  try {
+    assertAuthorized(sender, change);
+    const { record, activityEntry } = applyChange(clampedChange, changeContext);
+    const resolvedRecord = rules ? await rules.resolveRecord({ change, record, previous, store }) : record;
+    const version = writer.saveRecord(key.type, resolvedRecord);
+    if (activityEntry) writer.saveRecord('activity', activityEntry);
+    return { id, status: APPLIED_STATUS, version };
+  } catch (error) {
+    if (!(error instanceof RefusalError) || !rules?.setAsideRecord) throw error;
+    const { record } = applyChange(clampedChange, changeContext);
+    return { id, status: SET_ASIDE_STATUS, version: rules.setAsideRecord(record, error.reason) };
+  }
+}
+
+async function applyBatch(push: Push, request: PushRequest): Promise<PushResponse['outcomes']> {
+  const { writer, sender, ruleSet } = push;
+  const { storeId, transaction } = writer;
+  const changeIds = request.changes.map((change) => change.id);
+  const outcomes = indexById<Acknowledgement | Refusal>(
+    await transaction
+      .select(acknowledgementFields)
+      .from(appliedChanges)
+      .where(and(eq(appliedChanges.storeId, storeId), isAnyOf(appliedChanges.id, changeIds))),
+  );
+
+  const newChanges: Change[] = [];
+  for (const value of indexById(request.changes).values()) {
+    if (outcomes.has(value.id)) continue;
+    const parsed = parseOrRefuse(value);
+    if ('reason' in parsed) outcomes.set(value.id, parsed);
+    else newChanges.push(parsed);
+  }
+  await writer.preloadRecords([{ type: 'store', id: storeId }, ...newChanges.flatMap(listInputKeys)]);
+
+  const appliedRows: (typeof appliedChanges.$inferInsert)[] = [];
+  for (const change of newChanges) {
+    const outcome = await acceptChange(push, change).catch((error: unknown) =>
+      convertToRefusal(change.id, error),
+    );
+    outcomes.set(change.id, outcome);
+    if ('version' in outcome) appliedRows.push({ ...outcome, storeId, deviceId: sender.deviceId });
+  }
+  await writeRows(transaction, appliedChanges, appliedRows);
+  await writer.flushRecords();
+  for (const rules of Object.values(ruleSet)) await rules.finishPush?.();
+
+  return changeIds.flatMap((id) => outcomes.get(id) ?? []);
+}
+
+export async function pushChanges(
+  context: ServerContext,
+  session: Session,
+  query: SyncQuery,
+  request: PushRequest,
+): Promise<PushResponse> {
+  const outcomes = await writeToStore(context, query.storeId, async (writer) => {
+    // Read under the store's lock, so that a concurrent change of role applies wholly before or after.
+    const sender = await getDeviceAccess(writer.transaction, session, query);
+    const receivedAt = formatTimestamp(context.clock.getTimeMs());
+    return applyBatch({ writer, sender, ruleSet: createRuleSet(writer, sender), receivedAt }, request);
+  });
+  return { outcomes, serverTime: formatTimestamp(context.clock.getTimeMs()) };
+}

@@ -1,0 +1,38 @@
+import type { RecordMap, RecordType } from '@/domain/records/record-types';
+import type { Change } from '@/domain/sync/change';
+import type { RefusalReason } from '@/domain/sync/refusal';
+import { createCustomerRules } from '@/server/customers/customer-rules';
+import { createProductRules } from '@/server/products/product-rules';
+import { createSaleRules } from '@/server/sales/sale-rules';
+import type { DeviceAccess } from '@/server/stores/memberships';
+import { createStoreRules } from '@/server/stores/store-rules';
+import type { StoreWriter } from '@/server/sync/store-writer';
+
+export type RuleInput<Type extends RecordType> = {
+  /** The change as it was sent, before the server clamped its timestamp. */
+  change: Change;
+  record: RecordMap[Type];
+  previous: RecordMap[Type] | null;
+  store: RecordMap['store'];
+};
+
+/** The rules of one record type that need the whole store's data, for the duration of one push. */
+export type RecordRules<Type extends RecordType> = {
+  /** Returns the record to save, or throws `RefusalError`. */
+  resolveRecord(input: RuleInput<Type>): RecordMap[Type] | Promise<RecordMap[Type]>;
+  /** Keeps a refused record outside every figure and returns its version. Without it, the refusal stands. */
+  setAsideRecord?(record: RecordMap[Type], reason: RefusalReason): number;
+  /** Runs after the push's records and balances are written. */
+  finishPush?(): Promise<void>;
+};
+
+export type RuleSet = { [Type in RecordType]?: RecordRules<Type> };
+
+export function createRuleSet(writer: StoreWriter, sender: DeviceAccess): RuleSet {
+  return {
+    store: createStoreRules(writer),
+    product: createProductRules(writer),
+    customer: createCustomerRules(writer),
+    sale: createSaleRules(writer, sender),
+  };
+}

@@ -1,0 +1,66 @@
+import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+
+import type { RecordMap, RecordType } from '@/domain/records/record-types';
+import { foldText } from '@/domain/text';
+import { writeRows } from '@/server/database/bulk-write';
+import type { Queryable } from '@/server/database/connection';
+import { customers, sales, saleVoids, setAsideSales } from '@/server/database/schema/sales';
+import { productCosts, products, stockAdjustments } from '@/server/database/schema/stock';
+import { activityEntries, members, roles, stores } from '@/server/database/schema/stores';
+
+type RecordTable<StoredRecord> = {
+  table: PgTable &
+    Record<'storeId' | 'id' | 'version' | 'byteCount', PgColumn> & {
+      originDeviceId?: PgColumn;
+      $inferSelect: StoredRecord;
+    };
+  deriveColumns?: (record: StoredRecord) => object;
+};
+
+export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]> } = {
+  store: { table: stores },
+  role: { table: roles },
+  member: { table: members },
+  product: { table: products, deriveColumns: (product) => ({ foldedName: foldText(product.name) }) },
+  productCost: { table: productCosts },
+  stockAdjustment: { table: stockAdjustments },
+  customer: { table: customers },
+  sale: { table: sales },
+  saleVoid: { table: saleVoids },
+  setAsideSale: { table: setAsideSales },
+  activity: { table: activityEntries },
+};
+
+const SERVER_ONLY_COLUMNS = ['byteCount', 'foldedName', 'originDeviceId'];
+
+export async function selectRecords<Type extends RecordType>(
+  queryable: Queryable,
+  storeId: string,
+  type: Type,
+  condition: SQL | undefined,
+): Promise<RecordMap[Type][]> {
+  const { table }: Pick<RecordTable<unknown>, 'table'> = RECORD_TABLES[type];
+  const fields = Object.entries(getTableColumns(table)).filter(
+    ([name]) => !SERVER_ONLY_COLUMNS.includes(name),
+  );
+  const rows = await queryable
+    .select(Object.fromEntries(fields))
+    .from(table)
+    .where(and(eq(table.storeId, storeId), condition));
+  return rows as RecordMap[Type][];
+}
+
+export async function upsertRecords<Type extends RecordType>(
+  queryable: Queryable,
+  type: Type,
+  records: RecordMap[Type][],
+): Promise<void> {
+  const { table, deriveColumns } = RECORD_TABLES[type];
+  const rows = records.map((record) => ({
+    ...record,
+    ...deriveColumns?.(record),
+    byteCount: JSON.stringify(record).length,
+  }));
+  await writeRows(queryable, table, rows, [table.storeId, table.id]);
+}

@@ -1,0 +1,56 @@
+import { ApiError } from '@/domain/api-error';
+import { LIMITS } from '@/domain/limits';
+import {
+  PROTOCOL_VERSION,
+  pullQuerySchema,
+  pushRequestSchema,
+  syncQuerySchema,
+} from '@/domain/sync/protocol';
+import { authenticateRequest } from '@/server/auth/sessions';
+import type { ServerContext } from '@/server/context';
+import type { App } from '@/server/http/app-type';
+import { pullOrWait } from '@/server/sync/held-pull';
+import { pushChanges } from '@/server/sync/push';
+
+function assertProtocolVersion(protocol: number): void {
+  if (protocol !== PROTOCOL_VERSION) {
+    throw new ApiError(
+      'update_required',
+      `protocol ${protocol} is not the server's version ${PROTOCOL_VERSION}`,
+    );
+  }
+}
+
+export function registerSyncRoutes(app: App, context: ServerContext): void {
+  const heldPulls = new Set<AbortController>();
+  app.addHook('preClose', async () => heldPulls.forEach((controller) => controller.abort()));
+
+  app.post(
+    '/sync/push',
+    { bodyLimit: LIMITS.pushBodyBytes, schema: { querystring: syncQuerySchema, body: pushRequestSchema } },
+    async (request) => {
+      assertProtocolVersion(request.query.protocol);
+      const session = await authenticateRequest(context, request);
+      return pushChanges(context, session, request.query, request.body);
+    },
+  );
+
+  app.get('/sync/pull', { schema: { querystring: pullQuerySchema } }, async (request, reply) => {
+    assertProtocolVersion(request.query.protocol);
+    const controller = new AbortController();
+    heldPulls.add(controller);
+    reply.raw.on('close', () => controller.abort());
+    try {
+      return await pullOrWait(
+        context,
+        () => authenticateRequest(context, request),
+        request.query,
+        controller.signal,
+      );
+    } finally {
+      heldPulls.delete(controller);
+      // A keep-alive connection that became idle after shutdown began would delay it until its timeout.
+      if (controller.signal.aborted) reply.header('connection', 'close');
+    }
+  });
+}

@@ -1,0 +1,78 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+
+import type { Money } from '@/domain/money';
+import type { Customer } from '@/domain/records/customer';
+import type { Ledger } from '@/domain/sync/balances';
+import { customers } from '@/lib/database/schema/sales';
+import { matchSearchText, type Page } from '@/lib/database/search';
+import type { StoreContext } from '@/services/context';
+
+export type CustomerDetail = Customer & { points: number; totalSpent: Money };
+
+export type CustomerSearch = { search: string; isArchived?: boolean };
+
+const FIRST_ROW: Page = { offset: 0, limit: 1 };
+
+function selectBalance(ledger: Ledger): SQL<number> {
+  return sql`coalesce((SELECT amount FROM balances WHERE subjectId = customers.id AND ledger = ${ledger}), 0)`;
+}
+
+async function selectCustomers(
+  context: StoreContext,
+  condition: SQL | undefined,
+  page: Page,
+): Promise<CustomerDetail[]> {
+  const rows = await context.database.orm
+    .select({ customer: customers, points: selectBalance('points'), totalSpent: selectBalance('spent') })
+    .from(customers)
+    .where(and(eq(customers.deleted, false), condition))
+    .orderBy(customers.searchText)
+    .limit(page.limit)
+    .offset(page.offset);
+  return rows.map(({ customer, ...balances }) => ({ ...customer, ...balances }));
+}
+
+/** A number is searched without its spaces and leading zeros, which the stored E.164 form may lack. */
+function normalizeSearch(search: string): string {
+  return /^[\d\s+().-]+$/.test(search) ? search.replace(/\D/g, '').replace(/^0+/, '') : search;
+}
+
+export function listCustomers(
+  context: StoreContext,
+  { search, isArchived = false }: CustomerSearch,
+  page: Page,
+): Promise<CustomerDetail[]> {
+  const isMatch = matchSearchText(customers.searchText, normalizeSearch(search));
+  return selectCustomers(context, and(eq(customers.archived, isArchived), isMatch), page);
+}
+
+export async function countCustomers(
+  context: StoreContext,
+): Promise<{ activeCount: number; archivedCount: number }> {
+  const [counts] = await context.database.orm
+    .select({
+      activeCount: sql<number>`count(*) FILTER (WHERE NOT archived)`,
+      archivedCount: sql<number>`count(*) FILTER (WHERE archived)`,
+    })
+    .from(customers)
+    .where(eq(customers.deleted, false));
+  return counts ?? { activeCount: 0, archivedCount: 0 };
+}
+
+export async function findCustomer(
+  context: StoreContext,
+  customerId: string,
+): Promise<CustomerDetail | null> {
+  const [customer] = await selectCustomers(context, eq(customers.id, customerId), FIRST_ROW);
+  return customer ?? null;
+}
+
+export async function findCustomerByPhone(
+  context: StoreContext,
+  phone: string,
+  excludedId: string | null,
+): Promise<CustomerDetail | null> {
+  const condition = and(eq(customers.phone, phone), sql`${customers.id} IS NOT ${excludedId}`);
+  const [customer] = await selectCustomers(context, condition, FIRST_ROW);
+  return customer ?? null;
+}

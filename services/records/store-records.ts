@@ -1,0 +1,57 @@
+import {
+  deriveEffects,
+  RECORD_DEFINITIONS,
+  type RecordMap,
+  type RecordType,
+} from '@/domain/records/record-types';
+import { negateEffects, type Effects } from '@/domain/sync/effects';
+import { accumulateRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import type { Database } from '@/lib/database/database';
+import { RECORD_TABLES, selectRecords, upsertRecords } from '@/lib/database/record-tables';
+import { dailyTotals, getDayPeriod, getMonthPeriod, productTotals } from '@/lib/database/schema/sales';
+import { stockMovements } from '@/lib/database/schema/stock';
+
+async function addTotals(database: Database, effects: Effects): Promise<void> {
+  await accumulateRows(database, dailyTotals, effects.dailyTotals, [dailyTotals.amount]);
+  const periodRows = effects.productTotals.flatMap(({ businessDay, ...total }) => [
+    { ...total, period: getDayPeriod(businessDay) },
+    { ...total, period: getMonthPeriod(businessDay) },
+  ]);
+  const { lineCount, qty, revenue, vat } = productTotals;
+  await accumulateRows(database, productTotals, periodRows, [lineCount, qty, revenue, vat]);
+}
+
+async function removeStoredEffects(database: Database, type: RecordType, ids: string[]): Promise<void> {
+  if (!RECORD_DEFINITIONS[type].deriveEffects) return;
+  const effects = deriveEffects(type, await selectRecords(database, type, ids));
+  await addTotals(database, negateEffects(effects));
+  if (effects.movements.length === 0) return;
+  await database.executeStatement(
+    `DELETE FROM stock_movements WHERE (productId, at, refId, reason) IN (
+       SELECT value ->> 'productId', value ->> 'at', value ->> 'refId', value ->> 'reason' FROM json_each(?))`,
+    [JSON.stringify(effects.movements)],
+  );
+}
+
+/** Stores records, made here or pulled: takes back the stored versions' effects and adds the new ones'. */
+export async function storeRecords<Type extends RecordType>(
+  database: Database,
+  type: Type,
+  records: RecordMap[Type][],
+): Promise<void> {
+  await removeStoredEffects(
+    database,
+    type,
+    records.map((record) => record.id),
+  );
+  await upsertRecords(database, type, records);
+  const effects = deriveEffects(type, records);
+  await upsertRows(database, stockMovements, effects.movements);
+  await addTotals(database, effects);
+}
+
+export async function removeRecords(database: Database, type: RecordType, ids: string[]): Promise<void> {
+  const { table } = RECORD_TABLES[type];
+  await removeStoredEffects(database, type, ids);
+  await database.orm.delete(table).where(isAnyOf(table.id, ids));
+}

@@ -1,0 +1,16 @@
+import { getCorrectedTimeMs } from '@/domain/sync/device-clock';
+import { formatTimestamp, getBusinessDay, type BusinessDay, type Timestamp } from '@/domain/time';
+import type { StoreContext } from '@/services/context';
+import { getStore } from '@/services/store/workspace';
+import { getDeviceState } from '@/services/sync/device-state';
+
+/** The device's time, corrected by what it has learned from the server. */
+export async function getCurrentTime(context: StoreContext): Promise<Timestamp> {
+  const state = await getDeviceState(context.database);
+  return formatTimestamp(getCorrectedTimeMs(state, context.clock.getTimeMs()));
+}
+
+export async function getToday(context: StoreContext): Promise<BusinessDay> {
+  const store = await getStore(context);
+  return getBusinessDay(await getCurrentTime(context), store.timeZone);
+}

@@ -1,0 +1,39 @@
+import { eq } from 'drizzle-orm';
+
+import type { Store } from '@/domain/records/store';
+import type { Member, Role } from '@/domain/records/team';
+import { canReadGroup, type RecordGroup } from '@/domain/sync/record-groups';
+import { members, roles, stores } from '@/lib/database/schema/store';
+import type { StoreContext } from '@/services/context';
+
+/** The open store and the active member's place in it. */
+export type Workspace = { store: Store; member: Member; role: Role };
+
+/** Requires the catalogue to have been pulled. */
+export async function getStore(context: Pick<StoreContext, 'database' | 'storeId'>): Promise<Store> {
+  const [store] = await context.database.orm.select().from(stores);
+  if (!store) throw new Error(`Store ${context.storeId} has not been pulled yet`);
+  return store;
+}
+
+/** Null until the store, the member and the member's role have been pulled. */
+export async function findWorkspace(context: StoreContext): Promise<Workspace | null> {
+  const [workspace] = await context.database.orm
+    .select({ store: stores, member: members, role: roles })
+    .from(members)
+    .innerJoin(roles, eq(roles.id, members.roleId))
+    .innerJoin(stores, eq(stores.id, members.storeId))
+    .where(eq(members.id, context.userId));
+  return workspace ?? null;
+}
+
+export async function getWorkspace(context: StoreContext): Promise<Workspace> {
+  const workspace = await findWorkspace(context);
+  if (!workspace) throw new Error(`Member ${context.userId} has not been pulled yet`);
+  return workspace;
+}
+
+export async function mayReadGroup(context: StoreContext, group: RecordGroup): Promise<boolean> {
+  const { role } = await getWorkspace(context);
+  return canReadGroup(role.permissions, group);
+}

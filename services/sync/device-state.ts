@@ -1,0 +1,21 @@
+import type { Database } from '@/lib/database/database';
+import { deviceState, pullState } from '@/lib/database/schema/sync';
+
+export type DeviceState = typeof deviceState.$inferSelect;
+export type PullState = typeof pullState.$inferSelect;
+
+export async function getDeviceState(database: Database): Promise<DeviceState> {
+  const [state] = await database.orm.select().from(deviceState);
+  if (!state) throw new Error('Table device_state has no row');
+  return state;
+}
+
+export async function updateDeviceState(database: Database, changes: Partial<DeviceState>): Promise<void> {
+  await database.orm.update(deviceState).set(changes);
+}
+
+export async function getPullState(database: Database): Promise<PullState> {
+  const [state] = await database.orm.select().from(pullState);
+  if (!state) throw new Error('Table pull_state has no row');
+  return state;
+}

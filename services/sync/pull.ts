@@ -1,0 +1,102 @@
+import { sql } from 'drizzle-orm';
+
+import { LIMITS } from '@/domain/limits';
+import { RECORD_DEFINITIONS, RECORD_TYPES } from '@/domain/records/record-types';
+import type { BalanceKey } from '@/domain/sync/balances';
+import { pullResponseSchema, type PullResponse } from '@/domain/sync/protocol';
+import { upsertRows } from '@/lib/database/bulk-write';
+import { pullState, serverBalances } from '@/lib/database/schema/sync';
+import { DEFAULT_TIMEOUT_MS } from '@/lib/http/api-client';
+import type { StoreContext } from '@/services/context';
+import { deletePendingEntries, rebuildBalances } from '@/services/records/balances';
+import { reapplyLocalEdits } from '@/services/records/local-edits';
+import { storeRecords } from '@/services/records/store-records';
+import { createAdaptiveLimit, isContentFailure, type AdaptiveLimit } from '@/services/sync/adaptive-limit';
+import { getPullState } from '@/services/sync/device-state';
+import { deleteExpiredChanges, recordAcknowledgements } from '@/services/sync/outcomes';
+import { callSyncRoute } from '@/services/sync/sync-api';
+
+const MIN_PAGE_SIZE = 10;
+
+export type PullOptions = { waitSeconds?: number; signal?: AbortSignal };
+
+export function createPullLimit(): AdaptiveLimit {
+  return createAdaptiveLimit(MIN_PAGE_SIZE, LIMITS.pullRecordCount);
+}
+
+/**
+ * Deletes the pending entries that the pulled balances include. A balance includes a change if its version is
+ * at least the change's, or if the page brings the change's record, which another device may have created first.
+ */
+function deleteIncludedEntries(context: StoreContext, page: PullResponse): Promise<BalanceKey[]> {
+  const pulledKeys = RECORD_TYPES.filter((type) => RECORD_DEFINITIONS[type].deriveEffects).flatMap(
+    (type) => page.records[type]?.map((record) => [record.id, type]) ?? [],
+  );
+  return deletePendingEntries(
+    context.database,
+    sql`EXISTS (
+      SELECT 1 FROM outbox
+      LEFT JOIN server_balances balance
+        ON balance.subjectId = pending_entries.subjectId AND balance.ledger = pending_entries.ledger
+      WHERE outbox.sequence = pending_entries.sequence AND (
+        outbox.acknowledgedVersion <= coalesce(${page.catalogueVersion}, balance.version)
+        OR (outbox.recordId, outbox.recordType) IN (
+          SELECT value ->> 0, value ->> 1 FROM json_each(${JSON.stringify(pulledKeys)}))))`,
+  );
+}
+
+async function applyPage(context: StoreContext, since: string, page: PullResponse): Promise<void> {
+  const { database } = context;
+  const state = await getPullState(database);
+  if (state.cursor !== since) {
+    // Another window of the app applied this page first.
+    database.reportExternalWrite();
+    return;
+  }
+
+  if (page.cursor !== since) {
+    await recordAcknowledgements(context, page.acknowledgements, page.serverTime);
+    for (const type of RECORD_TYPES) {
+      const records = page.records[type];
+      if (records) await storeRecords(database, type, await reapplyLocalEdits(context, type, records));
+    }
+    await upsertRows(database, serverBalances, page.balances);
+    await rebuildBalances(database, [...page.balances, ...(await deleteIncludedEntries(context, page))]);
+  }
+
+  const isFirstSyncOfDay = !page.hasMore && state.lastSyncedAt?.slice(0, 10) !== page.serverTime.slice(0, 10);
+  if (isFirstSyncOfDay) await deleteExpiredChanges(context, page.serverTime);
+  await database.orm.update(pullState).set({
+    cursor: page.cursor,
+    isCatalogueReady: state.isCatalogueReady || page.catalogueVersion !== null,
+    historyPct: page.historyPct,
+    lastSyncedAt: page.hasMore ? state.lastSyncedAt : page.serverTime,
+  });
+}
+
+/** Pulls one page and applies it, with its cursor, in one transaction. */
+export async function pullPage(
+  context: StoreContext,
+  limit: AdaptiveLimit,
+  { waitSeconds = 0, signal }: PullOptions = {},
+): Promise<{ hasMore: boolean }> {
+  const { cursor: since } = await getPullState(context.database);
+  const request = {
+    method: 'GET' as const,
+    path: '/sync/pull',
+    query: { since, limit: limit.getValue(), wait: waitSeconds },
+    responseSchema: pullResponseSchema,
+    timeoutMs: DEFAULT_TIMEOUT_MS + waitSeconds * 1000,
+    signal,
+  };
+  try {
+    return await callSyncRoute(context, context.userId, request, async (transaction, page) => {
+      await applyPage(transaction, since, page);
+      limit.recordSuccess();
+      return { hasMore: page.hasMore };
+    });
+  } catch (error) {
+    if (isContentFailure(error) && !signal?.aborted) limit.recordFailure(limit.getValue());
+    throw error;
+  }
+}

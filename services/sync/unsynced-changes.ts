@@ -1,0 +1,67 @@
+import { desc } from 'drizzle-orm';
+
+import type { Money } from '@/domain/money';
+import type { RecordMap, RecordType } from '@/domain/records/record-types';
+import type { RecordKey } from '@/domain/sync/change-definition';
+import { createRecordCache } from '@/domain/sync/record-cache';
+import { selectRecords } from '@/lib/database/record-tables';
+import { outbox } from '@/lib/database/schema/sync';
+import type { Page } from '@/lib/database/search';
+import type { StoreContext } from '@/services/context';
+import { canDiscardChange, isUnsynced, type OutboxRow } from '@/services/sync/outbox';
+
+export type UnsyncedChange = Pick<OutboxRow, 'id' | 'kind' | 'at' | 'state' | 'refusalReason'> & {
+  /** The record that the user knows the change by. */
+  subject: RecordKey;
+  subjectName: string;
+  amount: Money | null;
+  canDiscard: boolean;
+};
+
+function getSubjectKey(change: OutboxRow, record: RecordMap[RecordType] | null): RecordKey {
+  if (record && 'productId' in record) return { type: 'product', id: record.productId };
+  if (record && 'sale' in record) return { type: 'sale', id: record.id };
+  return { type: change.recordType, id: change.recordId };
+}
+
+function getRecordName(record: RecordMap[RecordType] | null): string {
+  if (record && 'name' in record) return record.name;
+  return record && 'number' in record ? record.number : '';
+}
+
+/** Errors first, then newest first. */
+export async function listUnsyncedChanges(context: StoreContext, page: Page): Promise<UnsyncedChange[]> {
+  const { database } = context;
+  const changes = await database.orm
+    .select()
+    .from(outbox)
+    .where(isUnsynced)
+    .orderBy(outbox.state, desc(outbox.sequence))
+    .limit(page.limit)
+    .offset(page.offset);
+
+  const cache = createRecordCache((type, ids) => selectRecords(database, type, ids));
+  const getOwnKey = (change: OutboxRow): RecordKey => ({ type: change.recordType, id: change.recordId });
+  await cache.preloadRecords(changes.map(getOwnKey));
+  const entries = changes.map((change) => ({
+    change,
+    subject: getSubjectKey(change, cache.findRecord(getOwnKey(change))),
+  }));
+  await cache.preloadRecords(entries.map((entry) => entry.subject));
+
+  return entries.map(({ change, subject }) => {
+    const { id, kind, at, state, refusalReason } = change;
+    const record = cache.findRecord(subject);
+    return {
+      id,
+      kind,
+      at,
+      state,
+      refusalReason,
+      subject,
+      subjectName: getRecordName(record),
+      amount: record && 'total' in record ? record.total : null,
+      canDiscard: canDiscardChange(change),
+    };
+  });
+}
