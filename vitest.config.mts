@@ -3,7 +3,6 @@ import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
 const databaseOptions = {
-  globalSetup: 'test/support/database-setup.ts',
   testTimeout: 60_000,
   hookTimeout: 60_000,
 };

@@ -123,6 +123,12 @@ export function computeCartTotals(cart: Cart, store: Store): SaleTotals {
   );
 }
 
+/** Change comes only from cash. It is negative if too little was tendered. */
+export function computeTender(payment: Payment, total: Money): Pick<SaleFields, 'tendered' | 'change'> {
+  const tendered = payment.paymentMethod === 'cash' ? (payment.tendered ?? total) : total;
+  return { tendered, change: tendered - total };
+}
+
 /** The amounts above `total` that a customer is likely to hand over, ascending. */
 export function suggestTenderedAmounts(total: Money, currency: CurrencyCode): Money[] {
   const roundedUpAmounts = CURRENCIES[currency].denominations.map((denomination) => {

@@ -44,5 +44,7 @@ export const COUNTRY_CODES = Object.keys(COUNTRIES) as CountryCode[];
 
 export const DEFAULT_COUNTRY: CountryCode = 'CI';
 
+export const OTHER_COUNTRY: CountryCode = 'ZZ';
+
 /** The presets' zones, which cover every UTC offset of mainland Africa. */
 export const TIME_ZONES = [...new Set(Object.values(COUNTRIES).map((country) => country.timeZone))].sort();

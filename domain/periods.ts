@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
+import { businessDaySchema } from '@/domain/schemas';
 import type { BusinessDay } from '@/domain/time';
 
 /** Both ends are included. */
@@ -20,4 +21,14 @@ export function resolvePeriod(period: Period, today: BusinessDay): DayRange {
   if (typeof period === 'object') return period;
   const firstDay = { today, week: shiftDay(today, -6), month: `${today.slice(0, 7)}-01` }[period];
   return { firstDay, lastDay: today };
+}
+
+export function serializePeriod(period: Period): string {
+  return typeof period === 'string' ? period : `${period.firstDay}_${period.lastDay}`;
+}
+
+export function parsePeriod(text: string): Period | null {
+  const [firstDay, lastDay] = text.split('_').map((day) => businessDaySchema.safeParse(day).data);
+  if (firstDay && lastDay && firstDay <= lastDay) return { firstDay, lastDay };
+  return PERIOD_PRESETS.find((preset) => preset === text) ?? null;
 }

@@ -12,3 +12,8 @@ export function normalizePhone(text: string, phonePrefix: string): string | null
 export function formatPhone(phone: string): string {
   return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }
+
+/** True for digits with the punctuation that people put in phone numbers. */
+export function isPhoneLike(text: string): boolean {
+  return /^[\d\s+().-]+$/.test(text);
+}

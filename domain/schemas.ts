@@ -16,7 +16,9 @@ export const currencySchema = z.enum(CURRENCY_CODES);
 
 export const moneySchema = z.int().min(0).max(LIMITS.amount);
 
-export const positiveQuantitySchema = z.int().positive().max(LIMITS.quantity);
+export const quantitySchema = z.int().min(0).max(LIMITS.quantity);
+
+export const positiveQuantitySchema = quantitySchema.positive();
 
 export const wholeUnitCountSchema = z.int().min(0).max(LIMITS.wholeUnitCount);
 

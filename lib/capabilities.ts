@@ -1,4 +1,5 @@
 import type { DatabaseFiles } from '@/lib/database/driver';
+import type { PrintDocument } from '@/lib/documents/print-document';
 
 export type Unsubscribe = () => void;
 
@@ -69,5 +70,19 @@ export type ServiceCapabilities = {
   deviceName: string;
 };
 
+/** Each function also resolves when the user cancels, so a caller never reports that something was sent. */
+export type Documents = {
+  printDocument: (document: PrintDocument) => Promise<void>;
+  sharePdf: (document: PrintDocument) => Promise<void>;
+  /** Resolves with `copied` where there is no share sheet and the text went to the clipboard. */
+  shareText: (text: string) => Promise<'shared' | 'copied'>;
+  /** Loads the code that is otherwise loaded on first use. */
+  preloadWriters: () => Promise<void>;
+};
+
 /** What an entry point hands to the app. */
-export type Capabilities = ServiceCapabilities;
+export type Capabilities = ServiceCapabilities & {
+  documents: Documents;
+  /** Resolves once the camera can decode barcodes without a network. */
+  prepareBarcodeDecoder: () => Promise<void>;
+};

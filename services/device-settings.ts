@@ -1,7 +1,8 @@
-import type { User } from '@/domain/account/protocol';
+import type { Challenge, User } from '@/domain/account/protocol';
 import type { Language } from '@/domain/language';
 import { upsertRows } from '@/lib/database/bulk-write';
 import { settings } from '@/lib/database/schema/device';
+import type { RollWidthMm } from '@/lib/documents/print-document';
 import type { DeviceContext } from '@/services/context';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
@@ -13,6 +14,9 @@ export type DeviceSettings = {
   /** Null follows the phone. */
   language: Language | null;
   appearance: (typeof APPEARANCES)[number];
+  rollWidthMm: RollWidthMm;
+  /** Stored, because a cheap phone may kill the app while its user reads the code in another app. */
+  pendingChallenge: (Challenge & { contact: string }) | null;
   activeUser: User | null;
   activeStoreId: string | null;
   /** The stores that have a database on this device. */
@@ -24,6 +28,8 @@ export type DeviceSettings = {
 export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   language: null,
   appearance: 'system',
+  rollWidthMm: 58,
+  pendingChallenge: null,
   activeUser: null,
   activeStoreId: null,
   storeIds: [],

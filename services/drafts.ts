@@ -1,4 +1,4 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { CartDraft } from '@/domain/cart';
 import { upsertRows } from '@/lib/database/bulk-write';
@@ -9,16 +9,9 @@ export type DraftMap = { cart: CartDraft };
 
 export type DraftName = keyof DraftMap;
 
-function matchDraft(context: StoreContext, name: DraftName): SQL | undefined {
-  return and(eq(drafts.userId, context.userId), eq(drafts.name, name));
-}
-
-export async function findDraft<Name extends DraftName>(
-  context: StoreContext,
-  name: Name,
-): Promise<DraftMap[Name] | null> {
-  const [draft] = await context.database.orm.select().from(drafts).where(matchDraft(context, name));
-  return draft ? (draft.content as DraftMap[Name]) : null;
+export async function listDrafts(context: StoreContext): Promise<Partial<DraftMap>> {
+  const rows = await context.database.orm.select().from(drafts).where(eq(drafts.userId, context.userId));
+  return Object.fromEntries(rows.map((row) => [row.name, row.content]));
 }
 
 export function saveDraft<Name extends DraftName>(
@@ -30,5 +23,7 @@ export function saveDraft<Name extends DraftName>(
 }
 
 export async function deleteDraft(context: StoreContext, name: DraftName): Promise<void> {
-  await context.database.orm.delete(drafts).where(matchDraft(context, name));
+  await context.database.orm
+    .delete(drafts)
+    .where(and(eq(drafts.userId, context.userId), eq(drafts.name, name)));
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
+import { loyaltyRulesSchema } from '@/domain/loyalty';
 import { sumValues } from '@/domain/money';
-import { loyaltyRulesSchema } from '@/domain/records/store';
 import { allocateToLines, computeLineGross, computeSaleTotals, findTermsProblem } from '@/domain/sale-totals';
 import {
   businessDaySchema,

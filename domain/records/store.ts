@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { COUNTRY_CODES } from '@/domain/countries';
-import { CURRENCIES, convertToMinorUnits, type CurrencyCode } from '@/domain/currencies';
+import type { CurrencyCode } from '@/domain/currencies';
+import { loyaltyRulesSchema } from '@/domain/loyalty';
 import { createActivity } from '@/domain/records/activity';
 import type { RecordType } from '@/domain/records/record-types';
 import {
   codeSchema,
   currencySchema,
-  moneySchema,
   nameSchema,
   noteSchema,
   vatRateSchema,
@@ -29,12 +29,6 @@ export const storeSetupSchema = z.strictObject({
   defaultLowStock: wholeUnitCountSchema,
 });
 
-export const loyaltyRulesSchema = z.object({
-  loyaltyEarnPer: moneySchema.positive(),
-  loyaltyPointValue: moneySchema.positive(),
-  loyaltyMinRedeem: wholeUnitCountSchema,
-});
-
 export const storeFieldsSchema = storeSetupSchema.extend({
   ...loyaltyRulesSchema.shape,
   phone: codeSchema.nullable(),
@@ -44,9 +38,10 @@ export const storeFieldsSchema = storeSetupSchema.extend({
 });
 
 export type StoreSetup = z.infer<typeof storeSetupSchema>;
-export type LoyaltyRules = z.infer<typeof loyaltyRulesSchema>;
 export type StoreFields = z.infer<typeof storeFieldsSchema>;
 export type Store = EditableRecord & StoreFields;
+
+export const DEFAULT_LOW_STOCK = 5;
 
 /** The store's currency is fixed once it has a record of one of these types. */
 export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale'];
@@ -56,12 +51,6 @@ export function createCurrencyLockedError(currency: CurrencyCode): RefusalError 
     'currency_locked',
     `currency cannot become ${currency} once the store has recorded amounts`,
   );
-}
-
-/** Returns 1% of the amount spent, in every currency. */
-export function getDefaultLoyaltyRules(currency: CurrencyCode): LoyaltyRules {
-  const loyaltyEarnPer = convertToMinorUnits(CURRENCIES[currency].smallPurchase, currency);
-  return { loyaltyEarnPer, loyaltyPointValue: loyaltyEarnPer / 100, loyaltyMinRedeem: 50 };
 }
 
 export const storeRecord: RecordDefinition<Store> = { group: 'catalogue' };

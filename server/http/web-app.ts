@@ -16,7 +16,7 @@ export async function serveWebApp(scope: FastifyInstance, options: { webDirector
       },
     },
   });
-  await scope.register(staticFiles, { root: options.webDirectory, wildcard: false });
+  await scope.register(staticFiles, { root: options.webDirectory, wildcard: false, preCompressed: true });
 
   scope.get('/*', (request, reply) => {
     const isNavigation = request.headers.accept?.includes('text/html');

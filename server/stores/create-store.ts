@@ -1,7 +1,7 @@
 import type { CreateStoreRequest, Membership } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
+import { getDefaultLoyaltyRules } from '@/domain/loyalty';
 import { PRESET_PERMISSIONS, ROLE_PRESETS } from '@/domain/permissions';
-import { getDefaultLoyaltyRules } from '@/domain/records/store';
 import { createBaseRecord } from '@/domain/sync/record';
 import { getUser } from '@/server/auth/users';
 import type { ServerContext } from '@/server/context';

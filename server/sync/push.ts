@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
 
-import { ApiError } from '@/domain/api-error';
 import { indexById } from '@/domain/collections';
 import type { RecordType } from '@/domain/records/record-types';
 import {

@@ -15,12 +15,19 @@ import { callApiAsUser, saveTokens } from '@/services/account/session';
 import type { DeviceContext } from '@/services/context';
 import { getDeviceSettings, updateDeviceSettings } from '@/services/device-settings';
 
+async function requestCode(device: DeviceContext, path: string, body: LoginRequest): Promise<Challenge> {
+  const { contact } = body;
+  const challenge = await callApi(device, { method: 'POST', path, body, responseSchema: challengeSchema });
+  await updateDeviceSettings(device, { pendingChallenge: { ...challenge, contact }, lastContact: contact });
+  return challenge;
+}
+
 export function requestSignUp(device: DeviceContext, body: SignUpRequest): Promise<Challenge> {
-  return callApi(device, { method: 'POST', path: '/auth/sign-up', body, responseSchema: challengeSchema });
+  return requestCode(device, '/auth/sign-up', body);
 }
 
 export function requestSignIn(device: DeviceContext, body: LoginRequest): Promise<Challenge> {
-  return callApi(device, { method: 'POST', path: '/auth/login', body, responseSchema: challengeSchema });
+  return requestCode(device, '/auth/login', body);
 }
 
 export async function resendCode(device: DeviceContext, body: Challenge): Promise<void> {
@@ -41,7 +48,7 @@ export async function verifyCode(device: DeviceContext, body: VerifyRequest): Pr
   await updateDeviceSettings(device, {
     activeUser: session.user,
     activeStoreId: membership?.storeId ?? null,
-    lastContact: session.user.contact,
+    pendingChallenge: null,
     signInNotice: null,
   });
   return session;

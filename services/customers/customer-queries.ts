@@ -1,6 +1,7 @@
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Money } from '@/domain/money';
+import { isPhoneLike } from '@/domain/phone';
 import type { Customer } from '@/domain/records/customer';
 import type { Ledger } from '@/domain/sync/balances';
 import { customers } from '@/lib/database/schema/sales';
@@ -34,7 +35,7 @@ async function selectCustomers(
 
 /** A number is searched without its spaces and leading zeros, which the stored E.164 form may lack. */
 function normalizeSearch(search: string): string {
-  return /^[\d\s+().-]+$/.test(search) ? search.replace(/\D/g, '').replace(/^0+/, '') : search;
+  return isPhoneLike(search) ? search.replace(/\D/g, '').replace(/^0+/, '') : search;
 }
 
 export function listCustomers(

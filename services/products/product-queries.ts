@@ -147,3 +147,13 @@ export async function findCostPrice(context: StoreContext, productId: string): P
     .limit(1);
   return cost ? computeUnitCost(cost, (await getStore(context)).currency) : null;
 }
+
+export type ProductDetail = StockedProduct & { costPrice: Money | null };
+
+export async function findProductDetail(
+  context: StoreContext,
+  productId: string,
+): Promise<ProductDetail | null> {
+  const product = await findProduct(context, productId);
+  return product && { ...product, costPrice: await findCostPrice(context, productId) };
+}

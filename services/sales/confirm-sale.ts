@@ -1,14 +1,21 @@
-import { buildSaleTerms, findCartProblem, type Cart, type CartDraft, type Payment } from '@/domain/cart';
+import {
+  buildSaleTerms,
+  computeTender,
+  findCartProblem,
+  type Cart,
+  type CartDraft,
+  type Payment,
+} from '@/domain/cart';
 import { formatReceiptNumber } from '@/domain/receipt-number';
 import type { Store } from '@/domain/records/store';
 import { canRedeemPoints, computeSaleTotals } from '@/domain/sale-totals';
 import { getCorrectedTimeMs } from '@/domain/sync/device-clock';
 import { formatTimestamp, getBusinessDay } from '@/domain/time';
 import { selectRecords } from '@/lib/database/record-tables';
+import { FieldError } from '@/lib/field-error';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { findCustomer } from '@/services/customers/customer-queries';
 import { deleteDraft } from '@/services/drafts';
-import { FieldError } from '@/services/field-error';
 import { commitChanges } from '@/services/records/commit-changes';
 import { getStore } from '@/services/store/workspace';
 import { getDeviceState, updateDeviceState } from '@/services/sync/device-state';
@@ -36,8 +43,8 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, paymen
     const terms = buildSaleTerms(draft.cart, store);
     const { subtotal, discountTotal, vatTotal, total, pointsEarned, pointsRedeemed } =
       computeSaleTotals(terms);
-    const tendered = payment.paymentMethod === 'cash' ? (payment.tendered ?? total) : total;
-    if (tendered < total) throw new FieldError('tendered', 'out_of_range');
+    const { tendered, change } = computeTender(payment, total);
+    if (change < 0) throw new FieldError('tendered', 'out_of_range');
 
     const state = await getDeviceState(database);
     if (state.receiptPrefix === null) throw new Error('The device has no receiptPrefix before it registers');
@@ -59,7 +66,7 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, paymen
           total,
           paymentMethod: payment.paymentMethod,
           tendered,
-          change: tendered - total,
+          change,
           pointsEarned,
           pointsRedeemed,
         },

@@ -3,6 +3,7 @@ import { between, sql } from 'drizzle-orm';
 import { multiplyByRatio, sumValues, type Money } from '@/domain/money';
 import type { DayRange } from '@/domain/periods';
 import type { DailyMetric } from '@/domain/sync/effects';
+import type { BusinessDay } from '@/domain/time';
 import { dailyTotals } from '@/lib/database/schema/sales';
 import type { StoreContext } from '@/services/context';
 import { getWorkspace } from '@/services/store/workspace';
@@ -36,4 +37,8 @@ export async function getSalesFigures(context: StoreContext, range: DayRange): P
   const sums = await listMetricSums(context, range);
   const mayViewAll = role.permissions.includes('view_reports');
   return computeSalesFigures(mayViewAll ? sums : sums.filter((sum) => sum.dimension === context.userId));
+}
+
+export async function countSalesOnDay(context: StoreContext, day: BusinessDay): Promise<number> {
+  return sumMetric(await listMetricSums(context, { firstDay: day, lastDay: day }), 'sale_count');
 }

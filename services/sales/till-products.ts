@@ -19,6 +19,8 @@ import { getStore } from '@/services/store/workspace';
 const BEST_SELLER_COUNT = 24;
 const BEST_SELLER_WINDOW_DAYS = 14;
 
+export type TillSearch = ProductSearch & { bestSellerIds: string[] };
+
 /** The products on the most sales in the months that the last two weeks touch. */
 export async function listBestSellerIds(context: StoreContext): Promise<string[]> {
   const today = await getToday(context);
@@ -38,7 +40,7 @@ export async function listBestSellerIds(context: StoreContext): Promise<string[]
 /** The matching products of `bestSellerIds` in that order, then the others by name. */
 export async function listTillProducts(
   context: StoreContext,
-  search: ProductSearch & { bestSellerIds: string[] },
+  search: TillSearch,
   page: Page,
 ): Promise<StockedProduct[]> {
   const isMatch = matchProductSearch(search, await getStore(context));

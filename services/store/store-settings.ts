@@ -1,10 +1,6 @@
+import { getDefaultLoyaltyRules } from '@/domain/loyalty';
 import type { RecordType } from '@/domain/records/record-types';
-import {
-  createCurrencyLockedError,
-  CURRENCY_FIXING_TYPES,
-  getDefaultLoyaltyRules,
-  type StoreFields,
-} from '@/domain/records/store';
+import { createCurrencyLockedError, CURRENCY_FIXING_TYPES, type StoreFields } from '@/domain/records/store';
 import { RECORD_TABLES } from '@/lib/database/record-tables';
 import type { StoreContext } from '@/services/context';
 import { commitChanges } from '@/services/records/commit-changes';
@@ -21,9 +17,13 @@ export async function isCurrencyLocked(context: StoreContext): Promise<boolean> 
 }
 
 /** A new currency also resets the loyalty rules, which are amounts in the old one. */
-export async function updateStore(context: StoreContext, changes: Partial<StoreFields>): Promise<void> {
+export async function updateStore(
+  context: StoreContext,
+  id: string,
+  changes: Partial<StoreFields>,
+): Promise<void> {
   if (changes.currency && (await isCurrencyLocked(context)))
     throw createCurrencyLockedError(changes.currency);
   const fields = changes.currency ? { ...getDefaultLoyaltyRules(changes.currency), ...changes } : changes;
-  await commitChanges(context, [{ kind: 'update_store', data: { id: context.storeId, fields } }]);
+  await commitChanges(context, [{ kind: 'update_store', data: { id, fields } }]);
 }

@@ -5,8 +5,9 @@ import type { Member, Role } from '@/domain/records/team';
 import { canReadGroup, type RecordGroup } from '@/domain/sync/record-groups';
 import { members, roles, stores } from '@/lib/database/schema/store';
 import type { StoreContext } from '@/services/context';
+import { getPullState } from '@/services/sync/device-state';
 
-/** The open store and the active member's place in it. */
+/** The open store, the active member and their role. */
 export type Workspace = { store: Store; member: Member; role: Role };
 
 /** Requires the catalogue to have been pulled. */
@@ -16,8 +17,7 @@ export async function getStore(context: Pick<StoreContext, 'database' | 'storeId
   return store;
 }
 
-/** Null until the store, the member and the member's role have been pulled. */
-export async function findWorkspace(context: StoreContext): Promise<Workspace | null> {
+async function findWorkspace(context: StoreContext): Promise<Workspace | null> {
   const [workspace] = await context.database.orm
     .select({ store: stores, member: members, role: roles })
     .from(members)
@@ -25,6 +25,12 @@ export async function findWorkspace(context: StoreContext): Promise<Workspace | 
     .innerJoin(stores, eq(stores.id, members.storeId))
     .where(eq(members.id, context.userId));
   return workspace ?? null;
+}
+
+/** Null until the catalogue, which includes the member, has been pulled. */
+export async function findReadyWorkspace(context: StoreContext): Promise<Workspace | null> {
+  const { isCatalogueReady } = await getPullState(context.database);
+  return isCatalogueReady ? findWorkspace(context) : null;
 }
 
 export async function getWorkspace(context: StoreContext): Promise<Workspace> {

@@ -19,3 +19,10 @@ export async function getPullState(database: Database): Promise<PullState> {
   if (!state) throw new Error('Table pull_state has no row');
   return state;
 }
+
+export async function getSyncProgress(context: {
+  database: Database;
+}): Promise<Pick<PullState, 'historyPct' | 'lastSyncedAt'>> {
+  const { historyPct, lastSyncedAt } = await getPullState(context.database);
+  return { historyPct, lastSyncedAt };
+}

@@ -30,7 +30,11 @@ function getRecordName(record: RecordMap[RecordType] | null): string {
 }
 
 /** Errors first, then newest first. */
-export async function listUnsyncedChanges(context: StoreContext, page: Page): Promise<UnsyncedChange[]> {
+export async function listUnsyncedChanges(
+  context: StoreContext,
+  _filter: null,
+  page: Page,
+): Promise<UnsyncedChange[]> {
   const { database } = context;
   const changes = await database.orm
     .select()

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import { expect, inject, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 
 import { startLocalServer } from '@/dev/local-server';
 
@@ -16,7 +16,7 @@ import { server } from '../support/test-server';
 const HOLD_SETTLE_MS = 200;
 
 function startSecondServer() {
-  return startLocalServer({ databaseUrl: inject('databaseUrl'), inbox: server.inbox });
+  return startLocalServer({ databaseUrl: server.databaseUrl, inbox: server.inbox });
 }
 
 async function addSecondClient(client) {

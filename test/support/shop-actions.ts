@@ -93,7 +93,7 @@ export async function countPending(device) {
 }
 
 export function listUnsynced(device) {
-  return listUnsyncedChanges(device.context, ALL_ROWS);
+  return listUnsyncedChanges(device.context, null, ALL_ROWS);
 }
 
 /** Has the server refuse `changeIds` until they become errors. */

@@ -7,6 +7,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { onTestFinished } from 'vitest';
 
 import { createNodeCapabilities } from '@/dev/node/capabilities';
+import { pullAllPages } from '@/dev/node/sync-once';
 import { startFaultProxy } from '@/dev/stand-ins/fault-proxy';
 import { createBaseRecord } from '@/domain/sync/record';
 import { createEmitter } from '@/lib/emitter';
@@ -14,7 +15,6 @@ import { writeToStore } from '@/server/sync/store-writer';
 import { createStore, requestSignIn, requestSignUp, verifyCode } from '@/services/account/sign-in';
 import { closeDevice, openDevice, openStore } from '@/services/device';
 import { getDeviceSettings } from '@/services/device-settings';
-import { createPullLimit, pullPage } from '@/services/sync/pull';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
 import { startSyncLoop } from '@/services/sync/sync-loop';
 
@@ -70,10 +70,7 @@ export async function createDevice() {
       connectivityEvents.emit(value);
     },
     push: () => pushOutbox(device.context, pushLimit),
-    async pull() {
-      const limit = createPullLimit();
-      while ((await pullPage(device.context, limit)).hasMore);
-    },
+    pull: () => pullAllPages(device.context),
     async sync() {
       await device.push();
       await device.pull();

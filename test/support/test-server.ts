@@ -1,19 +1,21 @@
 import { randomUUID } from 'node:crypto';
 
-import { Pool } from 'pg';
-import { afterAll, afterEach, beforeAll, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll } from 'vitest';
 
 import { startLocalServer } from '@/dev/local-server';
+import { createTemporaryDatabase } from '@/dev/postgres';
 import { startInbox } from '@/dev/stand-ins/inbox';
+import { createPool } from '@/server/database/connection';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const PASSWORD = 'mangue-verte-77';
 
-/** The real server and an SMTP inbox, started once for each test file that imports this module. */
+/** The real server, a temporary database and an SMTP inbox, started once for each test file that imports this module. */
 export const server = {
   url: '',
+  databaseUrl: '',
   inbox: null,
   pool: null,
   /** Added to the server's clock and to every device's. */
@@ -21,12 +23,15 @@ export const server = {
   getTimeMs: () => Date.now() + server.elapsedMs,
 };
 
+let database;
 let runningServer;
 
 beforeAll(async () => {
-  const databaseUrl = inject('databaseUrl');
+  database = await createTemporaryDatabase();
+  const databaseUrl = database.url;
+  server.databaseUrl = databaseUrl;
   server.inbox = await startInbox();
-  server.pool = new Pool({ connectionString: databaseUrl });
+  server.pool = createPool(databaseUrl, () => {});
   runningServer = await startLocalServer({ databaseUrl, inbox: server.inbox, clock: server });
   server.url = runningServer.url;
 });
@@ -39,6 +44,7 @@ afterAll(async () => {
   await runningServer.close();
   await server.inbox.close();
   await server.pool.end();
+  await database.dropDatabase();
 });
 
 export function advanceTime(durationMs) {

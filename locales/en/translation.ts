@@ -1,0 +1,41 @@
+import account from '@/locales/en/account.json';
+import common from '@/locales/en/common.json';
+import countries from '@/locales/en/countries.json';
+import currencies from '@/locales/en/currencies.json';
+import customers from '@/locales/en/customers.json';
+import errors from '@/locales/en/errors.json';
+import figures from '@/locales/en/figures.json';
+import home from '@/locales/en/home.json';
+import periods from '@/locales/en/periods.json';
+import products from '@/locales/en/products.json';
+import receipt from '@/locales/en/receipt.json';
+import sales from '@/locales/en/sales.json';
+import scanner from '@/locales/en/scanner.json';
+import settings from '@/locales/en/settings.json';
+import sync from '@/locales/en/sync.json';
+import tabs from '@/locales/en/tabs.json';
+import team from '@/locales/en/team.json';
+import till from '@/locales/en/till.json';
+import validation from '@/locales/en/validation.json';
+
+export const en = {
+  account,
+  common,
+  countries,
+  currencies,
+  customers,
+  errors,
+  figures,
+  home,
+  periods,
+  products,
+  receipt,
+  sales,
+  scanner,
+  settings,
+  sync,
+  tabs,
+  team,
+  till,
+  validation,
+};

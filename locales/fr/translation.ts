@@ -1,0 +1,42 @@
+import type { en } from '@/locales/en/translation';
+import account from '@/locales/fr/account.json';
+import common from '@/locales/fr/common.json';
+import countries from '@/locales/fr/countries.json';
+import currencies from '@/locales/fr/currencies.json';
+import customers from '@/locales/fr/customers.json';
+import errors from '@/locales/fr/errors.json';
+import figures from '@/locales/fr/figures.json';
+import home from '@/locales/fr/home.json';
+import periods from '@/locales/fr/periods.json';
+import products from '@/locales/fr/products.json';
+import receipt from '@/locales/fr/receipt.json';
+import sales from '@/locales/fr/sales.json';
+import scanner from '@/locales/fr/scanner.json';
+import settings from '@/locales/fr/settings.json';
+import sync from '@/locales/fr/sync.json';
+import tabs from '@/locales/fr/tabs.json';
+import team from '@/locales/fr/team.json';
+import till from '@/locales/fr/till.json';
+import validation from '@/locales/fr/validation.json';
+
+export const fr: typeof en = {
+  account,
+  common,
+  countries,
+  currencies,
+  customers,
+  errors,
+  figures,
+  home,
+  periods,
+  products,
+  receipt,
+  sales,
+  scanner,
+  settings,
+  sync,
+  tabs,
+  team,
+  till,
+  validation,
+};
