@@ -1,0 +1,23 @@
+import { getRandomValues } from 'expo-crypto';
+
+import type { Capabilities } from '@/lib/capabilities';
+import { createDatabaseFiles } from '@/platform/database-files';
+import { connectivity, lifecycle } from '@/platform/device-events';
+import { createDocuments } from '@/platform/documents';
+import { createRuntime } from '@/platform/runtime';
+import { secretStorage } from '@/platform/secrets';
+import { systemClock, systemTimers } from '@/platform/system-time';
+
+export function createCapabilities(): Capabilities {
+  return {
+    ...createRuntime(),
+    clock: systemClock,
+    timers: systemTimers,
+    getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    connectivity,
+    lifecycle,
+    secrets: secretStorage,
+    databaseFiles: createDatabaseFiles(),
+    documents: createDocuments(),
+  };
+}

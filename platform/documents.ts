@@ -1,0 +1,46 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { printAsync, printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import type { Documents } from '@/lib/capabilities';
+import { buildFileName } from '@/lib/documents/file-name';
+import { getPageSize, renderHtml } from '@/lib/documents/render-html';
+
+/** Exports are not encrypted, so only the latest is kept. The receiving app may still be reading that one. */
+function prepareExportFile(fileName: string): File {
+  const directory = new Directory(Paths.cache, 'exports');
+  if (directory.exists) directory.delete();
+  directory.create();
+  return new File(directory, fileName);
+}
+
+export function createDocuments(): Documents {
+  return {
+    async printDocument(document) {
+      try {
+        await printAsync({ html: renderHtml(document), ...getPageSize(document) });
+      } catch (error) {
+        // iOS rejects when the user closes the print dialog.
+        const wasCancelled =
+          error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+        if (!wasCancelled) throw error;
+      }
+    },
+    async sharePdf(document) {
+      const { uri } = await printToFileAsync({ html: renderHtml(document), ...getPageSize(document) });
+      const file = prepareExportFile(buildFileName(document.title, 'pdf'));
+      new File(uri).move(file);
+      await shareAsync(file.uri, {
+        mimeType: 'application/pdf',
+        UTI: 'com.adobe.pdf',
+        dialogTitle: document.title,
+      });
+    },
+    async shareText(message) {
+      await Share.share({ message });
+      return 'shared';
+    },
+    preloadWriters: async () => {},
+  };
+}

@@ -1,0 +1,2 @@
+/** A phone app has its code on the device already. */
+export function enableOfflineStart(): void {}

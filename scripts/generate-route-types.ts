@@ -1,0 +1,3 @@
+import { runExpo } from '@/scripts/expo-cli';
+
+void runExpo(['customize', 'tsconfig.json']);
