@@ -1,0 +1,23 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { DeviceGate } from '@/components/shell/device-gate';
+import { RootStack } from '@/components/shell/root-stack';
+import { StoreGate } from '@/components/shell/store-gate';
+import { createQueryClient } from '@/providers/query-client';
+
+export default function RootLayout(): ReactNode {
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <KeyboardProvider>
+        <DeviceGate>
+          <StoreGate>
+            <RootStack />
+          </StoreGate>
+        </DeviceGate>
+      </KeyboardProvider>
+    </QueryClientProvider>
+  );
+}

@@ -1,0 +1,1 @@
+export { CreateProductScreen as default } from '@/components/products/create-product-screen';

@@ -1,0 +1,1 @@
+export { SelectCustomerScreen as default } from '@/components/till/select-customer-screen';

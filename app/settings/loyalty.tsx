@@ -1,0 +1,1 @@
+export { LoyaltySettingsScreen as default } from '@/components/settings/loyalty-settings-screen';

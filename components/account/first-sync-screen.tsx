@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { AccountFrame } from '@/components/account/account-frame';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { useAction } from '@/hooks/use-action';
+import { useSyncStatus } from '@/hooks/use-sync-status';
+import { useStoreSession } from '@/providers/store-provider';
+import { signOutOfStore } from '@/services/account/sign-out';
+
+export function FirstSyncScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { context, syncLoop } = useStoreSession();
+  const { problem, isSyncing } = useSyncStatus();
+  const signingOut = useAction(() => signOutOfStore(context));
+  return (
+    <AccountFrame headline={t('account.firstSyncHeadline')} sentence={t('account.firstSyncSentence')}>
+      {problem ? (
+        <>
+          <Notice
+            hue="yellow"
+            text={problem === 'offline' ? t('account.needsNetwork') : t(`sync.problems.${problem}`)}
+          />
+          <Button label={t('common.retry')} isBusy={isSyncing} onPress={() => void syncLoop.syncNow()} />
+          <Button variant="plain" label={t('account.signOut')} onPress={signingOut.run} />
+        </>
+      ) : (
+        <ActivityIndicator size="large" aria-label={t('common.loading')} />
+      )}
+    </AccountFrame>
+  );
+}

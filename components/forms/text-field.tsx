@@ -1,0 +1,104 @@
+import { useFormikContext } from 'formik';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+
+import { Field, useFormField, type FieldProps } from '@/components/forms/field';
+import { IconButton } from '@/components/ui/button';
+import { ChoiceChips } from '@/components/ui/chips';
+import { Input, type InputProps } from '@/components/ui/input';
+import { Text } from '@/components/ui/text';
+import { SPACING } from '@/constants/layout';
+import { CURRENCIES } from '@/domain/currencies';
+import { useWorkspace } from '@/providers/store-provider';
+
+const MAX_SUGGESTION_COUNT = 20;
+/** A modal takes the focus while it opens, so a field inside it asks afterwards. */
+const AUTO_FOCUS_DELAY_MS = 80;
+
+type TextFieldProps = FieldProps & Omit<InputProps, 'value'> & { suggestions?: string[] };
+
+export function TextField({
+  name,
+  label,
+  hint,
+  isRequired,
+  suggestions = [],
+  autoFocus,
+  ...inputProps
+}: TextFieldProps): ReactNode {
+  const { value, setValue, error } = useFormField<string>(name);
+  const { errors, isSubmitting, submitCount } = useFormikContext();
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
+  // Focusing the first refused field also scrolls to it.
+  const focusIfFirstInvalid = useEffectEvent(() => {
+    if (Object.keys(errors)[0] === name) inputRef.current?.focus();
+  });
+  useEffect(() => {
+    if (submitCount > 0 && !isSubmitting) focusIfFirstInvalid();
+  }, [submitCount, isSubmitting]);
+
+  const options = suggestions
+    .slice(0, MAX_SUGGESTION_COUNT)
+    .map((suggestion) => ({ value: suggestion, label: suggestion }));
+  return (
+    <Field name={name} label={label} hint={hint} isRequired={isRequired}>
+      <Input
+        ref={inputRef}
+        label={label}
+        value={value}
+        onChangeText={setValue}
+        isInvalid={error !== undefined}
+        {...inputProps}
+      />
+      {options.length > 0 && (
+        <ChoiceChips layout="scroll" label={label} options={options} value={value} onChange={setValue} />
+      )}
+    </Field>
+  );
+}
+
+export function NumberField({ suffix, ...props }: TextFieldProps & { suffix?: string }): ReactNode {
+  const trailing = suffix ? (
+    <Text color="secondaryText" numberOfLines={1} style={styles.suffix}>
+      {suffix}
+    </Text>
+  ) : null;
+  return <TextField inputMode="decimal" selectTextOnFocus maxLength={24} trailing={trailing} {...props} />;
+}
+
+export function MoneyField(props: TextFieldProps): ReactNode {
+  return <NumberField suffix={CURRENCIES[useWorkspace().store.currency].symbol} {...props} />;
+}
+
+export function PasswordField(props: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [isRevealed, setIsRevealed] = useState(false);
+  const toggle = (
+    <IconButton
+      icon={isRevealed ? 'eye-off' : 'eye'}
+      label={isRevealed ? t('common.hide') : t('common.show')}
+      onPress={() => setIsRevealed(!isRevealed)}
+    />
+  );
+  return (
+    <TextField
+      secureTextEntry={!isRevealed}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={toggle}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  suffix: { flexShrink: 0, maxWidth: '45%', paddingRight: SPACING.md },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionTile } from '@/components/ui/action-tile';
+import { IntroCard } from '@/components/ui/card';
+import { FigureTile } from '@/components/ui/figure-tile';
+import { Row } from '@/components/ui/layout';
+import { useFormatter } from '@/hooks/use-formatter';
+import { usePermission } from '@/hooks/use-permission';
+import { useStoreQuery } from '@/hooks/use-store-query';
+import { useToday } from '@/hooks/use-today';
+import { useWorkspace } from '@/providers/store-provider';
+import { countSalesOnDay } from '@/services/sales/sales-figures';
+import { countUnsyncedChanges } from '@/services/sync/outbox';
+
+export type SalesCounter = 'today' | 'unsynced';
+
+type SalesHeaderProps = {
+  selectedCounter: SalesCounter | null;
+  onToggleCounter: (counter: SalesCounter) => void;
+};
+
+export function SalesHeader({ selectedCounter, onToggleCounter }: SalesHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatter();
+  const canSell = usePermission('sell');
+  const todayCount = useStoreQuery(countSalesOnDay, useToday()).data ?? 0;
+  const { pendingCount = 0, errorCount = 0 } = useStoreQuery(countUnsyncedChanges).data ?? {};
+  return (
+    <>
+      <IntroCard overline={useWorkspace().store.name} title={t('tabs.sales')}>
+        <Row canWrap role="radiogroup">
+          <FigureTile
+            width="half"
+            hue="blue"
+            label={t('periods.today')}
+            value={formatInteger(todayCount)}
+            isSelected={selectedCounter === 'today'}
+            onPress={() => onToggleCounter('today')}
+          />
+          <FigureTile
+            width="half"
+            hue={errorCount > 0 ? 'red' : 'yellow'}
+            label={t('sync.notSynced')}
+            value={formatInteger(pendingCount + errorCount)}
+            isSelected={selectedCounter === 'unsynced'}
+            onPress={() => onToggleCounter('unsynced')}
+          />
+        </Row>
+      </IntroCard>
+      <Row canWrap>
+        {canSell && <ActionTile hue="blue" icon="cart-plus" label={t('till.title')} href="/sales/create" />}
+        <ActionTile hue="violet" icon="account-group" label={t('customers.title')} href="/customers" />
+      </Row>
+    </>
+  );
+}

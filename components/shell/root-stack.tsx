@@ -1,0 +1,58 @@
+import { Stack } from 'expo-router';
+import { use, type ReactNode } from 'react';
+
+import { ScreenErrorBoundary } from '@/components/shell/screen-error-boundary';
+import { hasAnyPermission, type Permission } from '@/domain/permissions';
+import { useDeviceSettings } from '@/providers/device-provider';
+import { WorkspaceProvider } from '@/providers/store-provider';
+
+/** Every route of an open store. Any one of the listed permissions opens it, also through a deep link. */
+export const STORE_ROUTES: Record<string, Permission[] | 'every_member'> = {
+  '(tabs)': 'every_member',
+  'sales/create': ['sell'],
+  'sales/checkout': ['sell'],
+  'sales/customer': ['sell'],
+  'sales/[saleId]/index': 'every_member',
+  'sales/[saleId]/receipt': 'every_member',
+  'products/create': ['manage_products'],
+  'products/[productId]/edit': ['manage_products'],
+  'customers/index': 'every_member',
+  'customers/create': ['manage_customers'],
+  'customers/[customerId]/index': 'every_member',
+  'customers/[customerId]/edit': ['manage_customers'],
+  'settings/store': ['settings'],
+  'settings/loyalty': ['settings'],
+};
+
+export function RootStack(): ReactNode {
+  const { activeUser, pendingChallenge } = useDeviceSettings();
+  const permissions = use(WorkspaceProvider)?.role.permissions;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+    >
+      {Object.entries(STORE_ROUTES).map(([name, accepted]) => (
+        <Stack.Protected
+          key={name}
+          guard={
+            permissions !== undefined &&
+            (accepted === 'every_member' || hasAnyPermission(permissions, accepted))
+          }
+        >
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
+      <Stack.Protected guard={activeUser !== null && permissions === undefined}>
+        <Stack.Screen name="create-store" />
+      </Stack.Protected>
+      <Stack.Protected guard={activeUser === null && pendingChallenge !== null}>
+        <Stack.Screen name="verify" />
+      </Stack.Protected>
+      <Stack.Protected guard={activeUser === null && pendingChallenge === null}>
+        <Stack.Screen name="sign-in" />
+        <Stack.Screen name="sign-up" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

@@ -1,0 +1,63 @@
+import { selectionAsync } from 'expo-haptics';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RemainingStock } from '@/components/products/stock-level';
+import { LineStepper } from '@/components/till/line-stepper';
+import { useCardSurface } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { Amount, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { addProduct } from '@/domain/cart';
+import { useCartEditor, useCartLine } from '@/hooks/use-cart';
+import { useFormatter } from '@/hooks/use-formatter';
+import { usePalette } from '@/providers/palette-provider';
+import type { StockedProduct } from '@/services/products/product-queries';
+
+type ProductTileProps = { product: StockedProduct; onEditLine: (productId: string) => void };
+
+/** The stepper covers the price row, so the tile keeps its height and the grid never moves under a finger. */
+export function ProductTile({ product, onEditLine }: ProductTileProps): ReactNode {
+  const palette = usePalette();
+  const { formatMoney } = useFormatter();
+  const { editCart } = useCartEditor();
+  const line = useCartLine(product.id);
+
+  function addToCart(): void {
+    editCart((cart) => addProduct(cart, product));
+    void selectionAsync();
+  }
+
+  return (
+    <View style={[styles.tile, useCardSurface(), line && { borderColor: palette.action }]}>
+      <Touchable onPress={addToCart} style={styles.target}>
+        <View style={styles.description}>
+          <Text variant="label" numberOfLines={2}>
+            {product.name}
+          </Text>
+          <RemainingStock product={product} reservedQty={line?.qty ?? 0} />
+        </View>
+        <Row style={styles.priceRow}>
+          <Amount variant="heading">{formatMoney(product.salePrice)}</Amount>
+          <Icon name="plus-circle" />
+        </Row>
+      </Touchable>
+      {line && (
+        <View style={styles.stepper}>
+          <LineStepper line={line} onEdit={onEditLine} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, margin: SPACING.xs, borderRadius: RADIUS.tile, overflow: 'hidden' },
+  target: { flexGrow: 1, paddingHorizontal: SPACING.md, paddingTop: 10 },
+  // Taller than the stepper, so that tapping the middle of the tile again adds another.
+  description: { flexGrow: 1, minHeight: 54 },
+  priceRow: { height: MIN_TOUCH_SIZE + 2, justifyContent: 'space-between' },
+  stepper: { position: 'absolute', left: 1, right: 1, bottom: 1 },
+});

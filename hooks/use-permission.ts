@@ -1,0 +1,7 @@
+import { hasAnyPermission, type Permission } from '@/domain/permissions';
+import { useWorkspace } from '@/providers/store-provider';
+
+/** True if the active member holds any one of `accepted`. */
+export function usePermission(...accepted: Permission[]): boolean {
+  return hasAnyPermission(useWorkspace().role.permissions, accepted);
+}
