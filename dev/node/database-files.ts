@@ -5,8 +5,7 @@ import { join } from 'node:path';
 import Sqlite from 'better-sqlite3-multiple-ciphers';
 
 import { DatabaseKeyError, type DatabaseFiles, type SqlDriver, type SqlValue } from '@/lib/database/driver';
-
-const FILE_SUFFIXES = ['', '-wal', '-shm'];
+import { DURABILITY_PRAGMAS, WAL_FILE_SUFFIXES } from '@/platform/sqlcipher-settings';
 
 function createDriver(connection: Sqlite.Database): SqlDriver {
   const statements = new Map<string, Sqlite.Statement<SqlValue[], SqlValue[]>>();
@@ -29,7 +28,7 @@ export function createNodeDatabaseFiles(directory: string): DatabaseFiles {
       const connection = new Sqlite(join(directory, name));
       connection.exec(`PRAGMA cipher = 'sqlcipher'; PRAGMA legacy = 4; PRAGMA key = "x'${keyHex}'"`);
       try {
-        connection.exec('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA cache_size = -16000');
+        connection.exec(DURABILITY_PRAGMAS);
       } catch (cause) {
         connection.close();
         const isWrongKey = cause instanceof Sqlite.SqliteError && cause.code === 'SQLITE_NOTADB';
@@ -39,13 +38,13 @@ export function createNodeDatabaseFiles(directory: string): DatabaseFiles {
     },
     hasFile: async (name) => existsSync(join(directory, name)),
     async renameFile(name, newName) {
-      for (const suffix of FILE_SUFFIXES) {
+      for (const suffix of WAL_FILE_SUFFIXES) {
         const path = join(directory, name + suffix);
         if (existsSync(path)) await rename(path, join(directory, newName + suffix));
       }
     },
     async deleteFile(name) {
-      for (const suffix of FILE_SUFFIXES) await rm(join(directory, name + suffix), { force: true });
+      for (const suffix of WAL_FILE_SUFFIXES) await rm(join(directory, name + suffix), { force: true });
     },
   };
 }

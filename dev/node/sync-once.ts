@@ -1,0 +1,14 @@
+import type { StoreContext } from '@/services/context';
+import { createPullLimit, pullPage } from '@/services/sync/pull';
+import { createPushLimit, pushOutbox } from '@/services/sync/push';
+
+export async function pullAllPages(context: StoreContext): Promise<void> {
+  const limit = createPullLimit();
+  let hasMore = true;
+  while (hasMore) ({ hasMore } = await pullPage(context, limit));
+}
+
+export async function syncOnce(context: StoreContext): Promise<void> {
+  await pushOutbox(context, createPushLimit());
+  await pullAllPages(context);
+}

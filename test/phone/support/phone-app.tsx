@@ -1,0 +1,62 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { AppRoot } from '@/components/shell/app-root';
+import { syncOnce } from '@/dev/node/sync-once';
+import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
+import { createCapabilities } from '@/platform/capabilities';
+import { requestSignIn, verifyCode } from '@/services/account/sign-in';
+import { openDevice, openStore } from '@/services/device';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The app updates on real database and network replies, which no `act` call can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+/** The phone's real adapters, over the stand-ins for their native modules. */
+export const capabilities = { ...createCapabilities(), defaultServerUrl: process.env.PHONE_SERVER_URL };
+
+export async function listCodes(contact) {
+  const response = await fetch(`${process.env.PHONE_INBOX_URL}/messages?to=${encodeURIComponent(contact)}`);
+  return (await response.json()).map((message) => message.code);
+}
+
+/** Signs in through the services and returns a context on the app's files. */
+export async function signInToSampleShop() {
+  const device = await openDevice(capabilities);
+  const challenge = await requestSignIn(device, { ...SAMPLE_OWNER, language: 'fr' });
+  // Test files run in parallel, so the newest code may belong to another one.
+  for (const code of await listCodes(SAMPLE_OWNER.contact)) {
+    const session = await verifyCode(device, { ...challenge, code }).catch(() => null);
+    if (!session) continue;
+    const context = await openStore(device, session.member.storeId, session.user.id);
+    await syncOnce(context);
+    return context;
+  }
+  throw new Error('No code in the inbox matches the challenge');
+}
+
+export async function launchApp(expectedText = 'Bonjour Awa') {
+  render(<AppRoot capabilities={capabilities} routes={getMockContext('./app')} />);
+  await screen.findByText(expectedText);
+}
+
+export function openRoute(href) {
+  act(() => router.navigate(href));
+}
+
+export async function tapText(text) {
+  fireEvent.press((await screen.findAllByText(text)).at(-1));
+}
+
+export async function tapLabel(label) {
+  fireEvent.press((await screen.findAllByLabelText(label)).at(-1));
+}
+
+export async function fillField(label, text) {
+  const inputs = (await screen.findAllByLabelText(label)).filter((element) => element.type === 'TextInput');
+  await act(async () => fireEvent.changeText(inputs.at(-1), text));
+}
