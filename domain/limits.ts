@@ -7,6 +7,8 @@ export const LIMITS = {
   wholeUnitCount: 1_000_000,
   vatRatePct: 30,
   saleLineCount: 1000,
+  /** A longer delivery or count is split into parts of this many lines. */
+  partLineCount: 250,
   nameLength: 120,
   codeLength: 64,
   noteLength: 500,

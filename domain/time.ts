@@ -47,3 +47,16 @@ export function getLocalDateTime(at: Timestamp, timeZone: string): string {
 export function getBusinessDay(at: Timestamp, timeZone: string): BusinessDay {
   return getLocalDateTime(at, timeZone).slice(0, 10);
 }
+
+/** The instant at which the clocks of `timeZone` show `localDateTime`. */
+export function convertLocalDateTime(localDateTime: string, timeZone: string): Timestamp {
+  const asUtcMs = Date.parse(`${localDateTime}:00Z`);
+  const getOffsetMs = (timeMs: number): number =>
+    Date.parse(`${getLocalDateTime(formatTimestamp(timeMs), timeZone)}:00Z`) - timeMs;
+  // The second lookup corrects the first if the offset changes between the two instants.
+  return formatTimestamp(asUtcMs - getOffsetMs(asUtcMs - getOffsetMs(asUtcMs)));
+}
+
+export function getEarlierTimestamp(left: Timestamp, right: Timestamp): Timestamp {
+  return left < right ? left : right;
+}

@@ -1,3 +1,4 @@
+import type { AlertPush } from '@/domain/records/stock-alert';
 import type { DatabaseFiles } from '@/lib/database/driver';
 import type { PrintDocument } from '@/lib/documents/print-document';
 
@@ -80,9 +81,29 @@ export type Documents = {
   preloadWriters: () => Promise<void>;
 };
 
+export type Notifications = {
+  hasPermission: () => Promise<boolean>;
+  /** `channelName` is what Android's settings call these notifications. */
+  requestPermission: (channelName: string) => Promise<boolean>;
+  showNotification: (content: { title: string; body: string }) => Promise<void>;
+  addTapListener: (listener: () => void) => Unsubscribe;
+};
+
+/** The app's side of a push service. No vendor is built in. */
+export type PushGateway = {
+  /** Resolves with null if notifications are not permitted. */
+  register: (userId: string) => Promise<string | null>;
+  onAlert: (handler: (push: AlertPush) => void) => Unsubscribe;
+};
+
 /** What an entry point hands to the app. */
 export type Capabilities = ServiceCapabilities & {
   documents: Documents;
+  notifications: Notifications;
+  /** The phone's languages, most preferred first. */
+  listLanguageCodes: () => (string | null)[];
+  /** Without one, alerts arrive by pull. */
+  pushGateway?: PushGateway;
   /** Resolves once the camera can decode barcodes without a network. */
   prepareBarcodeDecoder: () => Promise<void>;
 };

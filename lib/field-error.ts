@@ -1,4 +1,4 @@
-export type FieldErrorReason = 'name_taken' | 'barcode_taken' | 'out_of_range';
+export type FieldErrorReason = 'name_taken' | 'barcode_taken' | 'out_of_range' | 'no_lines';
 
 /** Input that only the store's data shows to be invalid. A form shows it at `field`. */
 export class FieldError extends Error {

@@ -13,7 +13,7 @@ import { formatNumberInput } from '@/lib/format';
 /** Above this, a maximum is a technical limit in scaled units, which would mean nothing to the user. */
 const LARGEST_STATED_MAXIMUM = 100;
 
-type InputProblem = NumberInputProblem | 'invalid_phone';
+type InputProblem = NumberInputProblem | 'invalid_phone' | 'invalid_time';
 
 /** Connects a text field to a domain schema. An empty field becomes null, which a required schema refuses. */
 export type InputCodec<Value> = {
@@ -43,6 +43,12 @@ export const textCodec = createCodec<string>(
   (value) => ({ value }),
   (value) => value ?? '',
 );
+
+/** Reads `9:30`, `9h30`, `9.30`, `0930` and `9` as `HH:mm`. */
+export const timeCodec = createCodec<string>((text) => {
+  const [, hour, minute = '00'] = /^([01]?\d|2[0-3]) ?[:h.,]? ?([0-5]\d)?$/i.exec(text) ?? [];
+  return hour ? { value: `${hour.padStart(2, '0')}:${minute}` } : { problem: 'invalid_time' };
+}, textCodec.formatValue);
 
 export function createPhoneCodec(phonePrefix: string): InputCodec<string> {
   return createCodec((text) => {

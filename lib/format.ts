@@ -12,6 +12,7 @@ import { QUANTITY_DECIMAL_COUNT, type Quantity } from '@/domain/quantity';
 import type { Role } from '@/domain/records/team';
 import { getLocalDateTime, type BusinessDay, type Timestamp } from '@/domain/time';
 
+const MAX_LISTED_NAME_COUNT = 3;
 const NO_BREAK_SPACE = '\u00a0';
 const GROUP_SEPARATORS = { fr: NO_BREAK_SPACE, en: ',' };
 const DATE_LOCALES = { fr, en: enGB };
@@ -88,4 +89,8 @@ export function joinDetails(details: (string | null | undefined | false)[]): str
 
 export function getRoleName(role: Pick<Role, 'name' | 'preset'>, t: TFunction): string {
   return role.preset ? t(`team.presets.${role.preset}`) : role.name;
+}
+
+export function summarizeNames(names: string[]): string {
+  return names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') + (names.length > MAX_LISTED_NAME_COUNT ? '…' : '');
 }

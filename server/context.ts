@@ -1,3 +1,4 @@
+import type { PushSender } from '@/server/alerts/push-sender';
 import type { Database } from '@/server/database/connection';
 import type { MailSender } from '@/server/mail/mail-sender';
 import type { StoreEvents } from '@/server/sync/store-events';
@@ -6,6 +7,12 @@ import type { StoreEvents } from '@/server/sync/store-events';
 export type ServerDependencies = {
   clock: { getTimeMs: () => number };
   mailSender: MailSender;
+  /** Without one, devices learn of alerts by pulling. */
+  pushSender?: PushSender;
 };
 
-export type ServerContext = ServerDependencies & { database: Database; storeEvents: StoreEvents };
+export type ServerContext = ServerDependencies & {
+  database: Database;
+  storeEvents: StoreEvents;
+  logError: (error: unknown) => void;
+};

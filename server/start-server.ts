@@ -6,6 +6,7 @@ import type { ServerContext, ServerDependencies } from '@/server/context';
 import { createPool, migrateDatabase } from '@/server/database/connection';
 import type { App } from '@/server/http/app-type';
 import { buildApp } from '@/server/http/build-app';
+import { logError } from '@/server/http/error-handler';
 import { serveWebApp } from '@/server/http/web-app';
 import { registerStoreRoutes } from '@/server/stores/routes';
 import { registerSyncRoutes } from '@/server/sync/routes';
@@ -29,7 +30,12 @@ export async function startServer({
   const logConnectionError = (error: Error): void => app.log.warn(`PostgreSQL connection: ${error.message}`);
   const pool = createPool(config.DATABASE_URL, logConnectionError);
   const storeEvents = await connectStoreEvents(pool, config.DATABASE_URL, logConnectionError);
-  const context: ServerContext = { ...dependencies, database: drizzle(pool), storeEvents };
+  const context: ServerContext = {
+    ...dependencies,
+    database: drizzle(pool),
+    storeEvents,
+    logError: (error) => logError(app.log, error),
+  };
   app.addHook('onClose', async () => {
     await storeEvents.close();
     await pool.end();

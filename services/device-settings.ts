@@ -15,6 +15,7 @@ export type DeviceSettings = {
   language: Language | null;
   appearance: (typeof APPEARANCES)[number];
   rollWidthMm: RollWidthMm;
+  hasAskedForNotifications: boolean;
   /** Stored, because a cheap phone may kill the app while its user reads the code in another app. */
   pendingChallenge: (Challenge & { contact: string }) | null;
   activeUser: User | null;
@@ -29,6 +30,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   language: null,
   appearance: 'system',
   rollWidthMm: 58,
+  hasAskedForNotifications: false,
   pendingChallenge: null,
   activeUser: null,
   activeStoreId: null,

@@ -21,6 +21,13 @@ export async function openDevice(capabilities: ServiceCapabilities): Promise<Dev
   return device;
 }
 
+/** Shares one set of connections between the app and its background task. A failed opening is tried again. */
+export function createDeviceOpener(capabilities: ServiceCapabilities): () => Promise<DeviceContext> {
+  let device: DeviceContext | undefined;
+  return () =>
+    capabilities.locks.runExclusively('device', async () => (device ??= await openDevice(capabilities)));
+}
+
 export async function closeDevice(device: DeviceContext): Promise<void> {
   for (const database of [device.settingsDatabase, ...device.storeDatabases.values()]) await database.close();
 }

@@ -1,11 +1,17 @@
 import { and, eq } from 'drizzle-orm';
 
 import type { CartDraft } from '@/domain/cart';
+import type { Timestamp } from '@/domain/time';
 import { upsertRows } from '@/lib/database/bulk-write';
 import { drafts } from '@/lib/database/schema/store';
 import type { StoreContext } from '@/services/context';
 
-export type DraftMap = { cart: CartDraft };
+export type DraftMap = {
+  cart: CartDraft;
+  /** A null `receivedAt` means the moment of receiving. The lines are in `draftLines`. */
+  delivery: { supplierId: string | null; receivedAt: Timestamp | null };
+  count: { category: string | null };
+};
 
 export type DraftName = keyof DraftMap;
 

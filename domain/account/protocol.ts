@@ -4,7 +4,7 @@ import { LANGUAGES } from '@/domain/language';
 import { LIMITS } from '@/domain/limits';
 import { PERMISSIONS } from '@/domain/permissions';
 import { storeSetupSchema } from '@/domain/records/store';
-import { idSchema, nameSchema } from '@/domain/schemas';
+import { idSchema, nameSchema, noteSchema } from '@/domain/schemas';
 
 export const CODE_DIGIT_COUNT = 6;
 
@@ -68,6 +68,8 @@ export const registerDeviceRequestSchema = z.object({
   /** A random secret kept in the installation's database. The device id is derived from it. */
   installationKey: z.string().regex(/^[0-9a-f]{64}$/),
   name: nameSchema,
+  /** From the `PushGateway`. Null removes the token, and leaving it out keeps it. */
+  pushToken: noteSchema.nullable().optional(),
 });
 
 export const deviceRegistrationSchema = z.object({ deviceId: idSchema, receiptPrefix: z.string() });

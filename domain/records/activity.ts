@@ -2,13 +2,21 @@ import type { RecordType } from '@/domain/records/record-types';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
 import type { Timestamp } from '@/domain/time';
 
-export type ActivityAction =
-  | 'sale_voided'
-  | 'product_created'
-  | 'product_deleted'
-  | 'price_changed'
-  | 'stock_adjusted'
-  | 'vat_rate_changed';
+export const ACTIVITY_ACTIONS = [
+  'sale_completed',
+  'sale_voided',
+  'price_changed',
+  'product_created',
+  'product_deleted',
+  'product_archived',
+  'stock_adjusted',
+  'delivery_received',
+  'delivery_cancelled',
+  'count_validated',
+  'vat_rate_changed',
+] as const;
+
+export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
 
 /** Holds values, not sentences, so that each reader sees the entry in their own language. */
 export type ActivityDescription = {

@@ -6,12 +6,15 @@ import {
   deleteCustomerChange,
   updateCustomerChange,
 } from '@/domain/records/customer';
+import { cancelDeliveryChange, receiveDeliveryChange } from '@/domain/records/delivery';
 import { createProductChange, deleteProductChange, updateProductChange } from '@/domain/records/product';
 import { createProductCostChange } from '@/domain/records/product-cost';
 import { createSaleChange } from '@/domain/records/sale';
 import { voidSaleChange } from '@/domain/records/sale-void';
 import { createStockAdjustmentChange } from '@/domain/records/stock-adjustment';
+import { validateCountChange } from '@/domain/records/stock-count';
 import { updateStoreChange } from '@/domain/records/store';
+import { createSupplierChange, deleteSupplierChange, updateSupplierChange } from '@/domain/records/supplier';
 
 export const CHANGE_DEFINITIONS = {
   update_store: updateStoreChange,
@@ -26,6 +29,12 @@ export const CHANGE_DEFINITIONS = {
   delete_customer: deleteCustomerChange,
   create_sale: createSaleChange,
   void_sale: voidSaleChange,
+  create_supplier: createSupplierChange,
+  update_supplier: updateSupplierChange,
+  delete_supplier: deleteSupplierChange,
+  receive_delivery: receiveDeliveryChange,
+  cancel_delivery: cancelDeliveryChange,
+  validate_count: validateCountChange,
 };
 
 export type ChangeKind = keyof typeof CHANGE_DEFINITIONS;

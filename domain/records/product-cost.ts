@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { CurrencyCode } from '@/domain/currencies';
 import { convertFaceValue, multiplyByRatio, type Money } from '@/domain/money';
-import { ONE_UNIT } from '@/domain/quantity';
+import type { Quantity } from '@/domain/quantity';
 import { currencySchema, idSchema, moneySchema, positiveQuantitySchema } from '@/domain/schemas';
 import { defineCreate } from '@/domain/sync/change-definition';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
@@ -17,13 +17,23 @@ const productCostFieldsSchema = z.strictObject({
 /** `qty` of the product costs `amount` from `createdAt` on. */
 export type ProductCost = BaseRecord & z.infer<typeof productCostFieldsSchema>;
 
-export const productCostRecord: RecordDefinition<ProductCost> = { group: 'costs' };
+export const productCostRecord: RecordDefinition<ProductCost> = {
+  group: 'costs',
+  deriveEffects: ({ id, createdAt, productId, amount, qty, currency }) => ({
+    costs: [{ productId, at: createdAt, refId: id, isReversal: false, amount, qty, currency }],
+  }),
+};
 
-export function computeUnitCost(
-  cost: Pick<ProductCost, 'amount' | 'qty' | 'currency'>,
-  currency: CurrencyCode,
-): Money {
-  return multiplyByRatio(convertFaceValue(cost.amount, cost.currency, currency), ONE_UNIT, cost.qty);
+export type Cost = Pick<ProductCost, 'amount' | 'qty' | 'currency'>;
+
+/** The value of `qty` at `cost`, rounded once. It has the sign of `qty`. */
+export function computeCostValue(cost: Cost, qty: Quantity, currency: CurrencyCode): Money {
+  const magnitude = multiplyByRatio(
+    convertFaceValue(cost.amount, cost.currency, currency),
+    Math.abs(qty),
+    cost.qty,
+  );
+  return qty < 0 && magnitude > 0 ? -magnitude : magnitude;
 }
 
 export const createProductCostChange = defineCreate({

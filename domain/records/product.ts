@@ -54,6 +54,7 @@ export const updateProductChange = defineUpdate({
     ),
   permissions: ['manage_products'],
   describeActivity(product, previous) {
+    if (product.archived && !previous.archived) return createProductActivity('product_archived', product);
     const oldValue = convertFaceValue(previous.salePrice, previous.priceCurrency, product.priceCurrency);
     if (product.salePrice === oldValue) return null;
     return createProductActivity('price_changed', product, { oldValue, newValue: product.salePrice });

@@ -1,11 +1,26 @@
 import { activityRecord, type ActivityEntry } from '@/domain/records/activity';
 import { customerRecord, type Customer } from '@/domain/records/customer';
+import {
+  deliveryRecord,
+  type Delivery,
+  deliveryCancellationRecord,
+  type DeliveryCancellation,
+} from '@/domain/records/delivery';
+import {
+  movementMirrorRecord,
+  type MovementMirror,
+  costMirrorRecord,
+  type CostMirror,
+} from '@/domain/records/mirrors';
 import { productRecord, type Product } from '@/domain/records/product';
 import { productCostRecord, type ProductCost } from '@/domain/records/product-cost';
 import { saleRecord, setAsideSaleRecord, type Sale, type SetAsideSale } from '@/domain/records/sale';
 import { saleVoidRecord, type SaleVoid } from '@/domain/records/sale-void';
 import { stockAdjustmentRecord, type StockAdjustment } from '@/domain/records/stock-adjustment';
+import { stockAlertRecord, type StockAlert } from '@/domain/records/stock-alert';
+import { stockCountRecord, type StockCount } from '@/domain/records/stock-count';
 import { storeRecord, type Store } from '@/domain/records/store';
+import { supplierRecord, type Supplier } from '@/domain/records/supplier';
 import { memberRecord, roleRecord, type Member, type Role } from '@/domain/records/team';
 import { combineEffects, type Effects } from '@/domain/sync/effects';
 import type { EditableRecord, RecordDefinition } from '@/domain/sync/record';
@@ -21,6 +36,13 @@ export type RecordMap = {
   sale: Sale;
   saleVoid: SaleVoid;
   setAsideSale: SetAsideSale;
+  supplier: Supplier;
+  delivery: Delivery;
+  deliveryCancellation: DeliveryCancellation;
+  movementMirror: MovementMirror;
+  costMirror: CostMirror;
+  stockCount: StockCount;
+  stockAlert: StockAlert;
   activity: ActivityEntry;
 };
 
@@ -41,6 +63,13 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
   sale: saleRecord,
   saleVoid: saleVoidRecord,
   setAsideSale: setAsideSaleRecord,
+  supplier: supplierRecord,
+  delivery: deliveryRecord,
+  deliveryCancellation: deliveryCancellationRecord,
+  movementMirror: movementMirrorRecord,
+  costMirror: costMirrorRecord,
+  stockCount: stockCountRecord,
+  stockAlert: stockAlertRecord,
   activity: activityRecord,
 };
 

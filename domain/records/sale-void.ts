@@ -5,26 +5,22 @@ import { createActivity } from '@/domain/records/activity';
 import { deriveSaleEffects, type Sale } from '@/domain/records/sale';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { defineCreate, requireRecord } from '@/domain/sync/change-definition';
-import { negateEffects } from '@/domain/sync/effects';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
-import { backdatedMovementsSchema, stampReversal, type BackdatedMovement } from '@/domain/sync/reversal';
+import { reverseEffects } from '@/domain/sync/reversal';
 import { getBusinessDay, type BusinessDay } from '@/domain/time';
 
 /** Its id is the sale's id, so a sale has one void however many devices void it. */
 export type SaleVoid = BaseRecord & {
   reason: string;
   businessDay: BusinessDay;
-  backdatedMovements: BackdatedMovement[];
+  backdatedProductIds: string[];
   /** A copy, which makes the void's effects independent of the order in which records arrive. */
   sale: Sale;
 };
 
 export const saleVoidRecord: RecordDefinition<SaleVoid> = {
   group: 'history',
-  deriveEffects(saleVoid) {
-    const effects = negateEffects(deriveSaleEffects(saleVoid.sale));
-    return { ...effects, movements: stampReversal(effects.movements, saleVoid) };
-  },
+  deriveEffects: (saleVoid) => reverseEffects(deriveSaleEffects(saleVoid.sale), saleVoid),
 };
 
 export const voidSaleChange = defineCreate({
@@ -32,7 +28,7 @@ export const voidSaleChange = defineCreate({
   schema: z.strictObject({
     saleId: idSchema,
     reason: noteSchema,
-    backdatedMovements: backdatedMovementsSchema.max(LIMITS.saleLineCount),
+    backdatedProductIds: z.array(idSchema).max(LIMITS.saleLineCount),
   }),
   permissions: ['void_sale'],
   getRecordId: (data) => data.saleId,
@@ -42,7 +38,7 @@ export const voidSaleChange = defineCreate({
     return {
       reason: data.reason,
       businessDay: getBusinessDay(at, input.store.timeZone),
-      backdatedMovements: data.backdatedMovements,
+      backdatedProductIds: data.backdatedProductIds,
       sale: requireRecord(input, { type: 'sale', id: data.saleId }),
     };
   },

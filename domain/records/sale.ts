@@ -123,7 +123,7 @@ function listProductTotals(sale: Sale): ProductTotal[] {
   }));
 }
 
-export function deriveSaleEffects(sale: Sale): Effects {
+export function deriveSaleEffects(sale: Sale): Partial<Effects> {
   return {
     movements: sumQuantitiesByProduct(sale.lines).map(([productId, qty]) => ({
       productId,

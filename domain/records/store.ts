@@ -44,7 +44,13 @@ export type Store = EditableRecord & StoreFields;
 export const DEFAULT_LOW_STOCK = 5;
 
 /** The store's currency is fixed once it has a record of one of these types. */
-export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale'];
+export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale', 'delivery'];
+
+export function assertStoreCurrency(currency: CurrencyCode, store: Store): void {
+  if (currency !== store.currency) {
+    throw new RefusalError('currency_mismatch', `currency ${currency} is not the store's ${store.currency}`);
+  }
+}
 
 export function createCurrencyLockedError(currency: CurrencyCode): RefusalError {
   return new RefusalError(

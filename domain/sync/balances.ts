@@ -35,6 +35,29 @@ export function fillMissingBalances(keys: BalanceKey[], stored: Balance[]): Bala
   return [...balances.values()];
 }
 
+/** A balance after some entries, with the highest amount that it had before or between them. */
+export type BalanceChange = Balance & { peakAmount: number };
+
+function describeBalanceChanges(
+  before: Balance[],
+  entries: LedgerEntry[],
+  after: Balance[],
+): BalanceChange[] {
+  const entriesByKey = groupItems(entries, serializeBalanceKey);
+  const beforeByKey = new Map(before.map((balance) => [serializeBalanceKey(balance), balance]));
+  return after.map((balance) => {
+    const key = serializeBalanceKey(balance);
+    const { amount: startingAmount = 0, countedAt } = beforeByKey.get(key) ?? {};
+    let amount = startingAmount;
+    let peakAmount = startingAmount;
+    for (const entry of entriesByKey.get(key) ?? []) {
+      if (entry.at > (countedAt ?? '')) amount = entry.counted ?? amount + entry.delta;
+      peakAmount = Math.max(peakAmount, amount);
+    }
+    return { ...balance, peakAmount };
+  });
+}
+
 /**
  * Adds `entries` to `balances`. The result does not depend on the order in which entries arrive.
  * The entries' stock movements must already be stored, because `recomputeStock` reads them.
@@ -43,7 +66,7 @@ export async function addLedgerEntries(
   balances: Balance[],
   entries: LedgerEntry[],
   recomputeStock: RecomputeStock,
-): Promise<Balance[]> {
+): Promise<BalanceChange[]> {
   const entriesByKey = groupItems(entries, serializeBalanceKey);
   const summedBalances: Balance[] = [];
   const countedProductIds: string[] = [];
@@ -58,6 +81,6 @@ export async function addLedgerEntries(
       summedBalances.push({ ...balance, amount: balance.amount + sumValues(deltas) });
     }
   }
-  if (countedProductIds.length === 0) return summedBalances;
-  return [...summedBalances, ...(await recomputeStock(countedProductIds))];
+  const recomputed = countedProductIds.length > 0 ? await recomputeStock(countedProductIds) : [];
+  return describeBalanceChanges(balances, entries, [...summedBalances, ...recomputed]);
 }

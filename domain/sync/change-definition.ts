@@ -36,6 +36,8 @@ export type ChangeDefinition<Type extends RecordType = RecordType, Data = unknow
   getRecordId(change: { id: string; data: Data }): string;
   /** A record that must exist before the change applies. */
   getReference(data: Data): RecordKey | null;
+  /** Rewrites the timestamps inside `data`, so that the server can clamp them with the change's own. */
+  mapTimestamps(data: Data, mapTimestamp: (at: Timestamp) => Timestamp): Data;
   computeResult(input: ChangeInput<Data>): ChangeResult<Type>;
 };
 
@@ -56,6 +58,7 @@ export function defineCreate<Type extends RecordType, Data>(options: {
   /** Defaults to the change's id. A derived id makes two devices' changes create one record. */
   getRecordId?: (data: Data) => string;
   getReference?: (data: Data) => RecordKey;
+  mapTimestamps?: ChangeDefinition<Type, Data>['mapTimestamps'];
   buildFields: (input: ChangeInput<Data>) => RecordFields<RecordMap[Type]>;
   describeActivity?: (record: RecordMap[Type], input: ChangeInput<Data>) => ActivityDescription | null;
 }): ChangeDefinition<Type, Data> {
@@ -69,6 +72,7 @@ export function defineCreate<Type extends RecordType, Data>(options: {
     isPayment: options.isPayment ?? false,
     getRecordId,
     getReference: (data) => options.getReference?.(data) ?? null,
+    mapTimestamps: options.mapTimestamps ?? ((data) => data),
     computeResult(input) {
       const { change, store } = input;
       const base = createBaseRecord(getRecordId(change), store.id, change.authorId, change.at);
@@ -97,6 +101,7 @@ export function defineUpdate<
     isPayment: false,
     getRecordId: (change) => change.data.id,
     getReference: () => null,
+    mapTimestamps: (data) => data,
     computeResult(input) {
       const { data, at } = input.change;
       const previous = requireRecord(input, { type: options.recordType, id: data.id });

@@ -1,3 +1,4 @@
+import type { CurrencyCode } from '@/domain/currencies';
 import type { Money } from '@/domain/money';
 import type { Quantity } from '@/domain/quantity';
 import type { LedgerEntry } from '@/domain/sync/balances';
@@ -15,6 +16,17 @@ export type StockMovement = {
   delta: Quantity;
   /** The counted quantity of a count, otherwise null. */
   counted: Quantity | null;
+};
+
+/** `qty` of the product costs `amount` from `at` on, unless a reversal with the same `refId` exists. */
+export type CostEntry = {
+  productId: string;
+  at: Timestamp;
+  refId: string;
+  isReversal: boolean;
+  amount: Money;
+  qty: Quantity;
+  currency: CurrencyCode;
 };
 
 /**
@@ -40,6 +52,7 @@ export type ProductTotal = {
 /** What a record adds to the derived tables. Effects are never sent: each side derives them. */
 export type Effects = {
   movements: StockMovement[];
+  costs: CostEntry[];
   customerEntries: LedgerEntry[];
   dailyTotals: DailyTotal[];
   productTotals: ProductTotal[];
@@ -48,6 +61,7 @@ export type Effects = {
 export function combineEffects(effectsList: Partial<Effects>[]): Effects {
   return {
     movements: effectsList.flatMap((effects) => effects.movements ?? []),
+    costs: effectsList.flatMap((effects) => effects.costs ?? []),
     customerEntries: effectsList.flatMap((effects) => effects.customerEntries ?? []),
     dailyTotals: effectsList.flatMap((effects) => effects.dailyTotals ?? []),
     productTotals: effectsList.flatMap((effects) => effects.productTotals ?? []),
@@ -57,6 +71,7 @@ export function combineEffects(effectsList: Partial<Effects>[]): Effects {
 export function negateEffects(effects: Effects): Effects {
   return {
     movements: effects.movements.map((movement) => ({ ...movement, delta: -movement.delta })),
+    costs: effects.costs.map((cost) => ({ ...cost, isReversal: !cost.isReversal })),
     customerEntries: effects.customerEntries.map((entry) => ({ ...entry, delta: -entry.delta })),
     dailyTotals: effects.dailyTotals.map((total) => ({ ...total, amount: -total.amount })),
     productTotals: effects.productTotals.map((total) => ({

@@ -22,8 +22,10 @@ export type RecordFields<StoredRecord extends BaseRecord> = Omit<StoredRecord, k
 
 export type RecordDefinition<StoredRecord extends BaseRecord> = {
   group: RecordGroup;
-  /** Only records that are never edited have effects. */
+  /** A record that can be edited must not have movements or ledger entries. */
   deriveEffects?: (record: StoredRecord) => Partial<Effects>;
+  /** The record repeats another's effects for members who may not read that one. Balances ignore it. */
+  isMirror?: boolean;
 };
 
 export function createBaseRecord(id: string, storeId: string, authorId: string, at: Timestamp): BaseRecord {

@@ -1,27 +1,21 @@
-import { z } from 'zod';
-
-import { idSchema, timestampSchema } from '@/domain/schemas';
-import type { StockMovement } from '@/domain/sync/effects';
+import { combineEffects, negateEffects, type Effects } from '@/domain/sync/effects';
 import type { Timestamp } from '@/domain/time';
 
-export const backdatedMovementsSchema = z.array(z.strictObject({ productId: idSchema, at: timestampSchema }));
+type Reversal = {
+  createdAt: Timestamp;
+  /** Products whose later count already had the right quantity. Their reversal is stamped before that count. */
+  backdatedProductIds: string[];
+};
 
-/** Stamps one product's reversal at the time of a stock count that already had the right quantity. */
-export type BackdatedMovement = z.infer<typeof backdatedMovementsSchema>[number];
-
-/** Stamps negated `movements` at the reversal's time, or earlier where it is backdated. */
-export function stampReversal(
-  movements: StockMovement[],
-  reversal: { createdAt: Timestamp; backdatedMovements: BackdatedMovement[] },
-): StockMovement[] {
-  const backdatedTimes = new Map(
-    reversal.backdatedMovements
-      .filter((movement) => movement.at < reversal.createdAt)
-      .map((movement) => [movement.productId, movement.at]),
-  );
-  return movements.map((movement) => ({
-    ...movement,
-    reason: 'void',
-    at: backdatedTimes.get(movement.productId) ?? reversal.createdAt,
-  }));
+export function reverseEffects(effects: Partial<Effects>, reversal: Reversal): Effects {
+  const negated = negateEffects(combineEffects([effects]));
+  const backdatedIds = new Set(reversal.backdatedProductIds);
+  return {
+    ...negated,
+    movements: negated.movements.map((movement) => ({
+      ...movement,
+      reason: 'void',
+      at: backdatedIds.has(movement.productId) ? movement.at : reversal.createdAt,
+    })),
+  };
 }

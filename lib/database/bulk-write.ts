@@ -44,3 +44,18 @@ export function accumulateRows(
   const assignments = summedColumns.map(({ name }) => `"${name}" = "${name}" + excluded."${name}"`);
   return insertRows(database, table, rows, `DO UPDATE SET ${assignments.join(', ')}`);
 }
+
+/** Deletes the stored rows that equal one of `rows` in every one of `keyColumns`. */
+export async function deleteRows(
+  database: Database,
+  table: SQLiteTable,
+  rows: object[],
+  keyColumns: Column[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  await database.executeStatement(
+    `DELETE FROM ${getTableName(table)} WHERE (${keyColumns.map(({ name }) => `"${name}"`).join(', ')}) IN (
+       SELECT ${keyColumns.map(({ name }) => `value ->> '${name}'`).join(', ')} FROM json_each(?))`,
+    [JSON.stringify(rows)],
+  );
+}

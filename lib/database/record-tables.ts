@@ -6,8 +6,16 @@ import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
 import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
+import { stockAlerts } from '@/lib/database/schema/alerts';
+import {
+  suppliers,
+  deliveries,
+  deliveryCancellations,
+  movementMirrors,
+  costMirrors,
+} from '@/lib/database/schema/purchasing';
 import { customers, sales, saleVoids, setAsideSales } from '@/lib/database/schema/sales';
-import { productCosts, products, stockAdjustments } from '@/lib/database/schema/stock';
+import { stockCounts, productCosts, products, stockAdjustments } from '@/lib/database/schema/stock';
 import { activityEntries, members, roles, stores } from '@/lib/database/schema/store';
 import { buildSearchText } from '@/lib/database/search';
 
@@ -41,6 +49,16 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   },
   saleVoid: { table: saleVoids },
   setAsideSale: { table: setAsideSales },
+  supplier: {
+    table: suppliers,
+    deriveColumns: ({ name, contact }) => ({ searchText: buildSearchText([name, contact]) }),
+  },
+  delivery: { table: deliveries },
+  deliveryCancellation: { table: deliveryCancellations },
+  movementMirror: { table: movementMirrors },
+  costMirror: { table: costMirrors },
+  stockCount: { table: stockCounts },
+  stockAlert: { table: stockAlerts },
   activity: { table: activityEntries },
 };
 

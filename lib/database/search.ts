@@ -6,6 +6,10 @@ const MAX_TERM_COUNT = 10;
 
 export type Page = { offset: number; limit: number };
 
+export const FIRST_ROW: Page = { offset: 0, limit: 1 };
+
+export const ALL_ROWS: Page = { offset: 0, limit: 2 ** 31 - 1 };
+
 export function buildSearchText(values: (string | null)[]): string {
   return foldText(values.join(' '));
 }

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import { ApiError } from '@/domain/api-error';
 
@@ -12,13 +12,17 @@ function convertToApiError(error: FastifyError | ApiError): ApiError {
   return new ApiError('internal_error', 'The request failed; the server log has the cause');
 }
 
+export function logError(logger: FastifyBaseLogger, error: unknown): void {
+  // A query error's own message lists the query's parameters, which hold shop data and hashes.
+  logger.error(error instanceof DrizzleQueryError ? error.cause : error);
+}
+
 export function handleError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
   const { status, code, message } = convertToApiError(error);
-  // A query error's own message lists the query's parameters, which hold shop data and hashes.
-  if (status >= 500) request.log.error(error instanceof DrizzleQueryError ? error.cause : error);
+  if (status >= 500) logError(request.log, error);
   void reply.status(status).send({ code, message });
 }

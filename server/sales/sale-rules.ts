@@ -1,4 +1,5 @@
 import { hasConsistentTotals, type SaleFields } from '@/domain/records/sale';
+import { assertStoreCurrency } from '@/domain/records/store';
 import { createBaseRecord } from '@/domain/sync/record';
 import { RefusalError } from '@/domain/sync/refusal';
 import type { DeviceAccess } from '@/server/stores/memberships';
@@ -8,12 +9,7 @@ import type { StoreWriter } from '@/server/sync/store-writer';
 export function createSaleRules(writer: StoreWriter, sender: DeviceAccess): RecordRules<'sale'> {
   return {
     resolveRecord({ change, record: sale, store }) {
-      if (sale.currency !== store.currency) {
-        throw new RefusalError(
-          'currency_mismatch',
-          `Sale currency ${sale.currency} is not ${store.currency}`,
-        );
-      }
+      assertStoreCurrency(sale.currency, store);
       if (!hasConsistentTotals(sale)) {
         throw new RefusalError('totals_mismatch', `The totals of sale ${sale.id} do not match its lines`);
       }

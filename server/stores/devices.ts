@@ -49,7 +49,10 @@ export async function registerDevice(
   const receiptPrefix = await assignReceiptPrefix(context, request, deviceId);
   await context.database
     .insert(sessionDevices)
-    .values({ storeId: request.storeId, sessionId: session.id, deviceId })
-    .onConflictDoUpdate({ target: [sessionDevices.storeId, sessionDevices.sessionId], set: { deviceId } });
+    .values({ storeId: request.storeId, sessionId: session.id, deviceId, pushToken: request.pushToken })
+    .onConflictDoUpdate({
+      target: [sessionDevices.storeId, sessionDevices.sessionId],
+      set: { deviceId, pushToken: request.pushToken },
+    });
   return { deviceId, receiptPrefix };
 }

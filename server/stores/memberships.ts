@@ -21,7 +21,7 @@ export type StoreAccess = {
 
 export type DeviceAccess = StoreAccess & { deviceId: string };
 
-const isMemberRole = and(eq(roles.storeId, members.storeId), eq(roles.id, members.roleId));
+export const isMemberRole = and(eq(roles.storeId, members.storeId), eq(roles.id, members.roleId));
 
 export async function listMemberships(context: ServerContext, userId: string): Promise<Membership[]> {
   return context.database

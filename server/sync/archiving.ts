@@ -5,6 +5,12 @@ import type { StoreWriter } from '@/server/sync/store-writer';
 
 type ArchivableType = 'product' | 'customer';
 
+export function convertToArchived<Subject extends { deleted: boolean; archived: boolean }>(
+  record: Subject,
+): Subject {
+  return { ...record, deleted: false, archived: true };
+}
+
 /** Turns the deletion of a record that has a balance, and therefore history, into archiving. */
 export async function archiveIfReferenced<Subject extends RecordMap[ArchivableType]>(
   writer: StoreWriter,
@@ -12,7 +18,7 @@ export async function archiveIfReferenced<Subject extends RecordMap[ArchivableTy
 ): Promise<Subject> {
   if (!record.deleted) return record;
   const balances = await selectBalances(writer.transaction, writer.storeId, [record.id]);
-  return balances.length > 0 ? { ...record, deleted: false, archived: true } : record;
+  return balances.length > 0 ? convertToArchived(record) : record;
 }
 
 /** Returns, undeleted and archived, the deleted records whose history arrived in this push. */
@@ -28,6 +34,6 @@ export async function restoreReferencedRecords<Type extends ArchivableType>(
   await writer.preloadRecords(keys);
   return keys.flatMap((key) => {
     const record = writer.findRecord(key);
-    return record?.deleted ? [{ ...record, deleted: false, archived: true }] : [];
+    return record?.deleted ? [convertToArchived(record)] : [];
   });
 }

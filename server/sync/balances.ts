@@ -1,6 +1,11 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { addLedgerEntries, fillMissingBalances, type Balance } from '@/domain/sync/balances';
+import {
+  addLedgerEntries,
+  fillMissingBalances,
+  type Balance,
+  type BalanceChange,
+} from '@/domain/sync/balances';
 import { listLedgerEntries, type Effects } from '@/domain/sync/effects';
 import { isAnyOf, writeRows } from '@/server/database/bulk-write';
 import type { Transaction } from '@/server/database/connection';
@@ -54,7 +59,7 @@ export async function applyEffects(
   storeId: string,
   effects: Effects,
   issueVersion: () => number,
-): Promise<Balance[]> {
+): Promise<BalanceChange[]> {
   const entries = listLedgerEntries(effects);
   if (entries.length === 0) return [];
 

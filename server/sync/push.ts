@@ -12,6 +12,7 @@ import {
   type Change,
 } from '@/domain/sync/change';
 import { requireRecord } from '@/domain/sync/change-definition';
+import { createClamp } from '@/domain/sync/clamp';
 import {
   APPLIED_STATUS,
   SET_ASIDE_STATUS,
@@ -61,8 +62,9 @@ function assertAuthorized(sender: DeviceAccess, change: Change): void {
 }
 
 async function acceptChange(
-  { writer, sender, ruleSet, receivedAt }: Push,
+  { writer, sender, ruleSet }: Push,
   change: Change,
+  clampedChange: Change,
 ): Promise<Acknowledgement> {
   const { id } = change;
   const key = getRecordKey(change);
@@ -75,12 +77,11 @@ async function acceptChange(
 
   const rules: RecordRules<RecordType> | undefined = ruleSet[key.type];
   const store = requireRecord(writer, { type: 'store', id: writer.storeId });
-  const clampedChange = change.at > receivedAt ? { ...change, at: writer.issueTimestamp() } : change;
   const changeContext = { store, deviceId: sender.deviceId, findRecord: writer.findRecord };
   try {
     assertAuthorized(sender, change);
     const { record, activityEntry } = applyChange(clampedChange, changeContext);
-    const resolvedRecord = rules ? await rules.resolveRecord({ change, record, previous, store }) : record;
+    const resolvedRecord = (await rules?.resolveRecord?.({ change, record, previous, store })) ?? record;
     const version = writer.saveRecord(key.type, resolvedRecord);
     if (activityEntry) writer.saveRecord('activity', activityEntry);
     return { id, status: APPLIED_STATUS, version };
@@ -112,8 +113,9 @@ async function applyBatch(push: Push, request: PushRequest): Promise<PushRespons
   await writer.preloadRecords([{ type: 'store', id: storeId }, ...newChanges.flatMap(listInputKeys)]);
 
   const appliedRows: (typeof appliedChanges.$inferInsert)[] = [];
+  const clampChange = createClamp(newChanges, push.receivedAt, writer.issueTimestamp);
   for (const change of newChanges) {
-    const outcome = await acceptChange(push, change).catch((error: unknown) =>
+    const outcome = await acceptChange(push, change, clampChange(change)).catch((error: unknown) =>
       convertToRefusal(change.id, error),
     );
     outcomes.set(change.id, outcome);

@@ -1,8 +1,14 @@
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import type { Change } from '@/domain/sync/change';
 import type { RefusalReason } from '@/domain/sync/refusal';
+import { createAlertRules } from '@/server/alerts/alert-rules';
 import { createCustomerRules } from '@/server/customers/customer-rules';
 import { createProductRules } from '@/server/products/product-rules';
+import {
+  createCancellationRules,
+  createDeliveryRules,
+  createSupplierRules,
+} from '@/server/purchasing/purchasing-rules';
 import { createSaleRules } from '@/server/sales/sale-rules';
 import type { DeviceAccess } from '@/server/stores/memberships';
 import { createStoreRules } from '@/server/stores/store-rules';
@@ -19,7 +25,7 @@ export type RuleInput<Type extends RecordType> = {
 /** The rules of one record type that need the whole store's data, for the duration of one push. */
 export type RecordRules<Type extends RecordType> = {
   /** Returns the record to save, or throws `RefusalError`. */
-  resolveRecord(input: RuleInput<Type>): RecordMap[Type] | Promise<RecordMap[Type]>;
+  resolveRecord?(input: RuleInput<Type>): RecordMap[Type] | Promise<RecordMap[Type]>;
   /** Keeps a refused record outside every figure and returns its version. Without it, the refusal stands. */
   setAsideRecord?(record: RecordMap[Type], reason: RefusalReason): number;
   /** Runs after the push's records and balances are written. */
@@ -34,5 +40,9 @@ export function createRuleSet(writer: StoreWriter, sender: DeviceAccess): RuleSe
     product: createProductRules(writer),
     customer: createCustomerRules(writer),
     sale: createSaleRules(writer, sender),
+    supplier: createSupplierRules(writer),
+    delivery: createDeliveryRules(writer),
+    deliveryCancellation: createCancellationRules(writer),
+    stockAlert: createAlertRules(writer, sender.userId),
   };
 }

@@ -5,8 +5,21 @@ import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
 import { writeRows } from '@/server/database/bulk-write';
 import type { Queryable } from '@/server/database/connection';
+import {
+  suppliers,
+  deliveries,
+  deliveryCancellations,
+  movementMirrors,
+  costMirrors,
+} from '@/server/database/schema/purchasing';
 import { customers, sales, saleVoids, setAsideSales } from '@/server/database/schema/sales';
-import { productCosts, products, stockAdjustments } from '@/server/database/schema/stock';
+import {
+  stockCounts,
+  stockAlerts,
+  productCosts,
+  products,
+  stockAdjustments,
+} from '@/server/database/schema/stock';
 import { activityEntries, members, roles, stores } from '@/server/database/schema/stores';
 
 type RecordTable<StoredRecord> = {
@@ -29,6 +42,13 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   sale: { table: sales },
   saleVoid: { table: saleVoids },
   setAsideSale: { table: setAsideSales },
+  supplier: { table: suppliers },
+  delivery: { table: deliveries },
+  deliveryCancellation: { table: deliveryCancellations },
+  movementMirror: { table: movementMirrors },
+  costMirror: { table: costMirrors },
+  stockCount: { table: stockCounts },
+  stockAlert: { table: stockAlerts },
   activity: { table: activityEntries },
 };
 

@@ -1,8 +1,13 @@
 import { eq } from 'drizzle-orm';
 
 import { ApiError } from '@/domain/api-error';
-import { deriveEffects, type RecordMap, type RecordType } from '@/domain/records/record-types';
-import { serializeBalanceKey, type Balance } from '@/domain/sync/balances';
+import {
+  deriveEffects,
+  RECORD_DEFINITIONS,
+  type RecordMap,
+  type RecordType,
+} from '@/domain/records/record-types';
+import { serializeBalanceKey, type BalanceChange } from '@/domain/sync/balances';
 import { combineEffects } from '@/domain/sync/effects';
 import { createRecordCache, type RecordCache } from '@/domain/sync/record-cache';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
@@ -13,6 +18,8 @@ import { storeCounters } from '@/server/database/schema/sync';
 import { applyEffects } from '@/server/sync/balances';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/server/sync/record-tables';
 
+type AfterCommitTask = (context: ServerContext) => Promise<void>;
+
 /** The only way to write a store's records. It buffers them and writes each table with one statement. */
 export type StoreWriter = Pick<RecordCache, 'preloadRecords' | 'findRecord'> & {
   transaction: Transaction;
@@ -20,20 +27,27 @@ export type StoreWriter = Pick<RecordCache, 'preloadRecords' | 'findRecord'> & {
   issueVersion: () => number;
   /** The server's time, later than every timestamp issued before for this store. */
   issueTimestamp: () => Timestamp;
-  /** Returns the record's new version. A record that has effects must be saved only once. */
+  /** Returns the record's new version. A record that has ledger entries must be saved only once. */
   saveRecord: <Type extends RecordType>(type: Type, record: RecordMap[Type]) => number;
   hasAnyRecord: (type: RecordType) => boolean;
   /** Writes the buffered records and their effects. Call it before querying `transaction` directly. */
   flushRecords: () => Promise<void>;
   /** The balances that flushed records have changed. */
-  listChangedBalances: () => Balance[];
+  listChangedBalances: () => BalanceChange[];
+  /** `task` runs once the transaction has committed. Its failure is logged and fails nothing. */
+  runAfterCommit: (task: AfterCommitTask) => void;
 };
 
 type Counter = typeof storeCounters.$inferSelect;
 
-function createStoreWriter(context: ServerContext, transaction: Transaction, counter: Counter): StoreWriter {
+function createStoreWriter(
+  context: ServerContext,
+  transaction: Transaction,
+  counter: Counter,
+  afterCommitTasks: AfterCommitTask[],
+): StoreWriter {
   const { storeId } = counter;
-  const changedBalances = new Map<string, Balance>();
+  const changedBalances = new Map<string, BalanceChange>();
   const cache = createRecordCache((type, ids) =>
     selectRecords(transaction, storeId, type, isAnyOf(RECORD_TABLES[type].table.id, ids)),
   );
@@ -63,12 +77,16 @@ function createStoreWriter(context: ServerContext, transaction: Transaction, cou
     async flushRecords() {
       const recordsByType = [...cache.takeModifiedRecords()];
       for (const [type, records] of recordsByType) await upsertRecords(transaction, type, records);
-      const effects = combineEffects(recordsByType.map(([type, records]) => deriveEffects(type, records)));
+      const sources = recordsByType.filter(([type]) => !RECORD_DEFINITIONS[type].isMirror);
+      const effects = combineEffects(sources.map(([type, records]) => deriveEffects(type, records)));
       for (const balance of await applyEffects(transaction, storeId, effects, issueVersion)) {
-        changedBalances.set(serializeBalanceKey(balance), balance);
+        const key = serializeBalanceKey(balance);
+        const peakAmount = Math.max(balance.peakAmount, changedBalances.get(key)?.peakAmount ?? -Infinity);
+        changedBalances.set(key, { ...balance, peakAmount });
       }
     },
     listChangedBalances: () => [...changedBalances.values()],
+    runAfterCommit: (task) => void afterCommitTasks.push(task),
   };
 }
 
@@ -79,12 +97,13 @@ export async function writeToStore<Result>(
   write: (writer: StoreWriter) => Promise<Result>,
 ): Promise<Result> {
   const isStoreCounter = eq(storeCounters.storeId, storeId);
+  const afterCommitTasks: AfterCommitTask[] = [];
   const outcome = await context.database.transaction(async (transaction) => {
     const [counter] = await transaction.select().from(storeCounters).where(isStoreCounter).for('update');
     if (!counter) throw new ApiError('not_a_member', `The account is not a member of store ${storeId}`);
 
     const initialVersion = counter.version;
-    const writer = createStoreWriter(context, transaction, counter);
+    const writer = createStoreWriter(context, transaction, counter, afterCommitTasks);
     const result = await write(writer);
     await writer.flushRecords();
     const hasChanged = counter.version > initialVersion;
@@ -92,5 +111,6 @@ export async function writeToStore<Result>(
     return { result, hasChanged };
   });
   if (outcome.hasChanged) context.storeEvents.publishChange(storeId);
+  for (const task of afterCommitTasks) task(context).catch(context.logError);
   return outcome.result;
 }

@@ -5,14 +5,13 @@ import { isPhoneLike } from '@/domain/phone';
 import type { Customer } from '@/domain/records/customer';
 import type { Ledger } from '@/domain/sync/balances';
 import { customers } from '@/lib/database/schema/sales';
-import { matchSearchText, type Page } from '@/lib/database/search';
+import { FIRST_ROW, matchSearchText, type Page } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
+import { countByArchiveState, type ArchiveCounts } from '@/services/records/archive-counts';
 
 export type CustomerDetail = Customer & { points: number; totalSpent: Money };
 
 export type CustomerSearch = { search: string; isArchived?: boolean };
-
-const FIRST_ROW: Page = { offset: 0, limit: 1 };
 
 function selectBalance(ledger: Ledger): SQL<number> {
   return sql`coalesce((SELECT amount FROM balances WHERE subjectId = customers.id AND ledger = ${ledger}), 0)`;
@@ -47,17 +46,8 @@ export function listCustomers(
   return selectCustomers(context, and(eq(customers.archived, isArchived), isMatch), page);
 }
 
-export async function countCustomers(
-  context: StoreContext,
-): Promise<{ activeCount: number; archivedCount: number }> {
-  const [counts] = await context.database.orm
-    .select({
-      activeCount: sql<number>`count(*) FILTER (WHERE NOT archived)`,
-      archivedCount: sql<number>`count(*) FILTER (WHERE archived)`,
-    })
-    .from(customers)
-    .where(eq(customers.deleted, false));
-  return counts ?? { activeCount: 0, archivedCount: 0 };
+export function countCustomers(context: StoreContext): Promise<ArchiveCounts> {
+  return countByArchiveState(context, customers);
 }
 
 export async function findCustomer(

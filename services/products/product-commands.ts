@@ -4,12 +4,14 @@ import type { CurrencyCode } from '@/domain/currencies';
 import type { Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import type { ProductFields } from '@/domain/records/product';
+import type { StockAdjustmentFields } from '@/domain/records/stock-adjustment';
 import { foldText } from '@/domain/text';
 import { products } from '@/lib/database/schema/stock';
 import { FieldError } from '@/lib/field-error';
 import { generateId } from '@/lib/random';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { isNotDeleted, listValuesInUse, matchBarcode } from '@/services/products/product-queries';
+import { hasHistory } from '@/services/records/balances';
 import { commitChanges, type ChangeDraft } from '@/services/records/commit-changes';
 import { getStore } from '@/services/store/workspace';
 
@@ -107,4 +109,18 @@ export function updateProduct(
       ...buildCostDrafts(productId, costPrice, currency),
     ]);
   });
+}
+
+export function setProductArchived(context: StoreContext, id: string, archived: boolean): Promise<void> {
+  return commitChanges(context, [{ kind: 'update_product', data: { id, fields: { archived } } }]);
+}
+
+/** Archives a product that has movements. */
+export async function deleteProduct(context: StoreContext, id: string): Promise<void> {
+  if (await hasHistory(context, id)) await setProductArchived(context, id, true);
+  else await commitChanges(context, [{ kind: 'delete_product', data: { id, fields: { deleted: true } } }]);
+}
+
+export function adjustStock(context: StoreContext, data: StockAdjustmentFields): Promise<void> {
+  return commitChanges(context, [{ kind: 'create_stock_adjustment', data }]);
 }

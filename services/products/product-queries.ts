@@ -3,15 +3,15 @@ import { and, count, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm'
 import { convertFaceValue, type Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import type { Product } from '@/domain/records/product';
-import { computeUnitCost } from '@/domain/records/product-cost';
 import type { Store } from '@/domain/records/store';
 import { getLowStockThreshold, getStockLevel, type StockLevel } from '@/domain/stock-level';
 import { isAnyOf } from '@/lib/database/bulk-write';
-import { productCosts, products } from '@/lib/database/schema/stock';
+import { products } from '@/lib/database/schema/stock';
 import { balances } from '@/lib/database/schema/sync';
 import { matchSearchText, type Page } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
-import { getStore, mayReadGroup } from '@/services/store/workspace';
+import { findCostPrice } from '@/services/products/costs';
+import { getStore } from '@/services/store/workspace';
 
 /** `salePrice` is in the store's current currency. */
 export type StockedProduct = Product & { stockQty: Quantity; threshold: Quantity; stockLevel: StockLevel };
@@ -136,18 +136,6 @@ export async function listValuesInUse(context: StoreContext, field: 'category' |
   return rows.map((row) => row.value);
 }
 
-/** Null if the product has no cost, or if the member may not read costs. */
-export async function findCostPrice(context: StoreContext, productId: string): Promise<Money | null> {
-  if (!(await mayReadGroup(context, 'costs'))) return null;
-  const [cost] = await context.database.orm
-    .select()
-    .from(productCosts)
-    .where(eq(productCosts.productId, productId))
-    .orderBy(desc(productCosts.createdAt))
-    .limit(1);
-  return cost ? computeUnitCost(cost, (await getStore(context)).currency) : null;
-}
-
 export type ProductDetail = StockedProduct & { costPrice: Money | null };
 
 export async function findProductDetail(
@@ -156,4 +144,12 @@ export async function findProductDetail(
 ): Promise<ProductDetail | null> {
   const product = await findProduct(context, productId);
   return product && { ...product, costPrice: await findCostPrice(context, productId) };
+}
+
+export function listProductLabels(
+  context: StoreContext,
+  productIds: string[],
+): Promise<Pick<Product, 'id' | 'name' | 'unit'>[]> {
+  const { id, name, unit } = products;
+  return context.database.orm.select({ id, name, unit }).from(products).where(isAnyOf(id, productIds));
 }

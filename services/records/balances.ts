@@ -4,6 +4,7 @@ import {
   addLedgerEntries,
   fillMissingBalances,
   type Balance,
+  type BalanceChange,
   type BalanceKey,
   type LedgerEntry,
 } from '@/domain/sync/balances';
@@ -29,23 +30,27 @@ async function writeBalances(
   database: Database,
   startingBalances: Balance[],
   entries: LedgerEntry[],
-): Promise<void> {
+): Promise<BalanceChange[]> {
   const updated = await addLedgerEntries(startingBalances, entries, (ids) => recomputeStock(database, ids));
   await upsertRows(database, balances, updated);
+  return updated;
 }
 
 function listSubjectIds(keys: BalanceKey[]): string[] {
   return [...new Set(keys.map((key) => key.subjectId))];
 }
 
-export async function addPendingEntries(database: Database, entries: PendingEntry[]): Promise<void> {
-  if (entries.length === 0) return;
+export async function addPendingEntries(
+  database: Database,
+  entries: PendingEntry[],
+): Promise<BalanceChange[]> {
+  if (entries.length === 0) return [];
   await upsertRows(database, pendingEntries, entries);
   const stored = await database.orm
     .select()
     .from(balances)
     .where(isAnyOf(balances.subjectId, listSubjectIds(entries)));
-  await writeBalances(database, fillMissingBalances(entries, stored), entries);
+  return writeBalances(database, fillMissingBalances(entries, stored), entries);
 }
 
 /** Returns the keys of the balances that now need `rebuildBalances`. */

@@ -17,6 +17,7 @@ import { insertMissingRows } from '@/lib/database/bulk-write';
 import { selectRecords } from '@/lib/database/record-tables';
 import { baseRecords, outbox } from '@/lib/database/schema/sync';
 import { generateId } from '@/lib/random';
+import { updateLocalAlerts } from '@/services/alerts/local-alerts';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { addPendingEntries, type PendingEntry } from '@/services/records/balances';
 import { storeRecords } from '@/services/records/store-records';
@@ -73,7 +74,12 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
   }
 
   for (const [type, records] of cache.takeModifiedRecords()) await storeRecords(database, type, records);
-  await addPendingEntries(database, entries);
+  await updateLocalAlerts(
+    database,
+    store,
+    await addPendingEntries(database, entries),
+    formatTimestamp(clock.lastStampMs),
+  );
   await insertMissingRows(database, baseRecords, baseRows);
   await insertMissingRows(database, outbox, outboxRows);
   await updateDeviceState(database, { ...clock, lastSequence: state.lastSequence + outboxRows.length });

@@ -5,11 +5,11 @@ import {
   type RecordType,
 } from '@/domain/records/record-types';
 import { negateEffects, type Effects } from '@/domain/sync/effects';
-import { accumulateRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import { accumulateRows, deleteRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/lib/database/record-tables';
 import { dailyTotals, getDayPeriod, getMonthPeriod, productTotals } from '@/lib/database/schema/sales';
-import { stockMovements } from '@/lib/database/schema/stock';
+import { costEntries, stockMovements } from '@/lib/database/schema/stock';
 
 async function addTotals(database: Database, effects: Effects): Promise<void> {
   await accumulateRows(database, dailyTotals, effects.dailyTotals, [dailyTotals.amount]);
@@ -25,12 +25,14 @@ async function removeStoredEffects(database: Database, type: RecordType, ids: st
   if (!RECORD_DEFINITIONS[type].deriveEffects) return;
   const effects = deriveEffects(type, await selectRecords(database, type, ids));
   await addTotals(database, negateEffects(effects));
-  if (effects.movements.length === 0) return;
-  await database.executeStatement(
-    `DELETE FROM stock_movements WHERE (productId, at, refId, reason) IN (
-       SELECT value ->> 'productId', value ->> 'at', value ->> 'refId', value ->> 'reason' FROM json_each(?))`,
-    [JSON.stringify(effects.movements)],
-  );
+  const { productId, at, refId, reason } = stockMovements;
+  await deleteRows(database, stockMovements, effects.movements, [productId, at, refId, reason]);
+  await deleteRows(database, costEntries, effects.costs, [
+    costEntries.productId,
+    costEntries.at,
+    costEntries.refId,
+    costEntries.isReversal,
+  ]);
 }
 
 /** Stores records, made here or pulled: takes back the stored versions' effects and adds the new ones'. */
@@ -47,6 +49,7 @@ export async function storeRecords<Type extends RecordType>(
   await upsertRecords(database, type, records);
   const effects = deriveEffects(type, records);
   await upsertRows(database, stockMovements, effects.movements);
+  await upsertRows(database, costEntries, effects.costs);
   await addTotals(database, effects);
 }
 

@@ -6,7 +6,7 @@ import type { Sale } from '@/domain/records/sale';
 import type { Timestamp } from '@/domain/time';
 import { sales, saleVoids } from '@/lib/database/schema/sales';
 import { outbox } from '@/lib/database/schema/sync';
-import type { Page } from '@/lib/database/search';
+import { FIRST_ROW, type Page } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
 import { selectMemberName } from '@/services/store/members';
 import type { SyncState } from '@/services/sync/outbox';
@@ -82,6 +82,6 @@ export function listSales(context: StoreContext, filter: SaleFilter, page: Page)
 }
 
 export async function findSale(context: StoreContext, saleId: string): Promise<SaleDetail | null> {
-  const [sale] = await selectSales(context, eq(sales.id, saleId), { offset: 0, limit: 1 });
+  const [sale] = await selectSales(context, eq(sales.id, saleId), FIRST_ROW);
   return sale ?? null;
 }

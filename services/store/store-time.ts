@@ -1,8 +1,8 @@
-import { getCorrectedTimeMs } from '@/domain/sync/device-clock';
+import { advanceClock, getCorrectedTimeMs } from '@/domain/sync/device-clock';
 import { formatTimestamp, getBusinessDay, type BusinessDay, type Timestamp } from '@/domain/time';
 import type { StoreContext } from '@/services/context';
 import { getStore } from '@/services/store/workspace';
-import { getDeviceState } from '@/services/sync/device-state';
+import { getDeviceState, updateDeviceState } from '@/services/sync/device-state';
 
 /** The device's time, corrected by what it has learned from the server. */
 export async function getCurrentTime(context: StoreContext): Promise<Timestamp> {
@@ -13,4 +13,13 @@ export async function getCurrentTime(context: StoreContext): Promise<Timestamp> 
 export async function getToday(context: StoreContext): Promise<BusinessDay> {
   const store = await getStore(context);
   return getBusinessDay(await getCurrentTime(context), store.timeZone);
+}
+
+/** A timestamp that is later than every change made so far on this device, and earlier than the next. */
+export function issueTimestamp(context: StoreContext): Promise<Timestamp> {
+  return context.database.runTransaction(async (database) => {
+    const clock = advanceClock(await getDeviceState(database), context.clock.getTimeMs());
+    await updateDeviceState(database, clock);
+    return formatTimestamp(clock.lastStampMs);
+  });
 }

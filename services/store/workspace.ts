@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Store } from '@/domain/records/store';
 import type { Member, Role } from '@/domain/records/team';
 import { canReadGroup, type RecordGroup } from '@/domain/sync/record-groups';
+import { RefusalError } from '@/domain/sync/refusal';
 import { members, roles, stores } from '@/lib/database/schema/store';
 import type { StoreContext } from '@/services/context';
 import { getPullState } from '@/services/sync/device-state';
@@ -42,4 +43,11 @@ export async function getWorkspace(context: StoreContext): Promise<Workspace> {
 export async function mayReadGroup(context: StoreContext, group: RecordGroup): Promise<boolean> {
   const { role } = await getWorkspace(context);
   return canReadGroup(role.permissions, group);
+}
+
+/** A shared device holds what any of its members may read, so each restricted service checks the active one. */
+export async function assertMayRead(context: StoreContext, group: RecordGroup): Promise<void> {
+  if (!(await mayReadGroup(context, group))) {
+    throw new RefusalError('permission_denied', `Member ${context.userId} may not read group ${group}`);
+  }
 }

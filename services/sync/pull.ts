@@ -70,6 +70,7 @@ async function applyPage(context: StoreContext, since: string, page: PullRespons
     cursor: page.cursor,
     isCatalogueReady: state.isCatalogueReady || page.catalogueVersion !== null,
     historyPct: page.historyPct,
+    firstSyncedAt: state.firstSyncedAt ?? page.serverTime,
     lastSyncedAt: page.hasMore ? state.lastSyncedAt : page.serverTime,
   });
 }

@@ -18,12 +18,16 @@ function getOrCreateInstallationKey(context: StoreContext): Promise<string> {
 }
 
 /** Binds the session of `userId` to this installation and returns the device id. */
-async function registerDevice(context: StoreContext, userId: string): Promise<string> {
+export async function registerDevice(
+  context: StoreContext,
+  userId: string,
+  pushToken?: string | null,
+): Promise<string> {
   const installationKey = await getOrCreateInstallationKey(context);
   const registration = await callApiAsUser(context, userId, {
     method: 'POST',
     path: '/devices',
-    body: { storeId: context.storeId, installationKey, name: context.deviceName },
+    body: { storeId: context.storeId, installationKey, name: context.deviceName, pushToken },
     responseSchema: deviceRegistrationSchema,
   });
   await updateDeviceState(context.database, registration);

@@ -1,6 +1,7 @@
 import { desc } from 'drizzle-orm';
 
 import type { Money } from '@/domain/money';
+import { getRecordLabel } from '@/domain/records/record-label';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import type { RecordKey } from '@/domain/sync/change-definition';
 import { createRecordCache } from '@/domain/sync/record-cache';
@@ -13,7 +14,7 @@ import { canDiscardChange, isUnsynced, type OutboxRow } from '@/services/sync/ou
 export type UnsyncedChange = Pick<OutboxRow, 'id' | 'kind' | 'at' | 'state' | 'refusalReason'> & {
   /** The record that the user knows the change by. */
   subject: RecordKey;
-  subjectName: string;
+  subjectName: string | null;
   amount: Money | null;
   canDiscard: boolean;
 };
@@ -22,11 +23,6 @@ function getSubjectKey(change: OutboxRow, record: RecordMap[RecordType] | null):
   if (record && 'productId' in record) return { type: 'product', id: record.productId };
   if (record && 'sale' in record) return { type: 'sale', id: record.id };
   return { type: change.recordType, id: change.recordId };
-}
-
-function getRecordName(record: RecordMap[RecordType] | null): string {
-  if (record && 'name' in record) return record.name;
-  return record && 'number' in record ? record.number : '';
 }
 
 /** Errors first, then newest first. */
@@ -63,7 +59,7 @@ export async function listUnsyncedChanges(
       state,
       refusalReason,
       subject,
-      subjectName: getRecordName(record),
+      subjectName: getRecordLabel(record),
       amount: record && 'total' in record ? record.total : null,
       canDiscard: canDiscardChange(change),
     };

@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 
+import { ALL_ROWS } from '@/lib/database/search';
 import { deleteCustomer } from '@/services/customers/customer-commands';
 import { findCustomer, listCustomers } from '@/services/customers/customer-queries';
 
-import { addCustomer, addProduct, ALL_ROWS, sellProduct } from '../support/shop-actions';
+import { addCustomer, addProduct, sellProduct } from '../support/shop-actions';
 import { addDevice, createOwnerDevice, syncDevices } from '../support/test-device';
 
 test.each(['aissatou', 'BÂ aïs', '77 123', '00221 77 123 45 67'])(

@@ -1,14 +1,11 @@
 import { expect, test } from 'vitest';
 
+import { ALL_ROWS } from '@/lib/database/search';
+import { findCostPrice } from '@/services/products/costs';
 import { updateProduct } from '@/services/products/product-commands';
-import {
-  findCostPrice,
-  findProduct,
-  findProductByCode,
-  listProducts,
-} from '@/services/products/product-queries';
+import { findProduct, findProductByCode, listProducts } from '@/services/products/product-queries';
 
-import { addProduct, ALL_ROWS, getPrice, getTodayFigures, sellProduct } from '../support/shop-actions';
+import { addProduct, getPrice, getTodayFigures, sellProduct } from '../support/shop-actions';
 import { addDevice, addMemberDevice, createOwnerDevice, syncDevices } from '../support/test-device';
 import { advanceTime, MINUTE_MS } from '../support/test-server';
 

@@ -1,21 +1,25 @@
 import { addProduct as addProductToCart, EMPTY_CART, updateLine } from '@/domain/cart';
+import { ALL_ROWS } from '@/lib/database/search';
 import { generateId } from '@/lib/random';
 import { createCustomer } from '@/services/customers/customer-commands';
 import { findCustomer } from '@/services/customers/customer-queries';
 import { createProduct } from '@/services/products/product-commands';
 import { findProduct } from '@/services/products/product-queries';
+import { receiveDelivery } from '@/services/purchasing/deliveries';
+import { createSupplier } from '@/services/purchasing/suppliers';
 import { commitChanges } from '@/services/records/commit-changes';
 import { confirmSale } from '@/services/sales/confirm-sale';
 import { findSale, listSales } from '@/services/sales/sale-queries';
 import { getSalesFigures } from '@/services/sales/sales-figures';
 import { voidSale } from '@/services/sales/void-sale';
+import { validateCount } from '@/services/stock/counts';
+import { saveDraftLines } from '@/services/stock/draft-lines';
 import { getToday } from '@/services/store/store-time';
 import { countUnsyncedChanges } from '@/services/sync/outbox';
 import { listUnsyncedChanges } from '@/services/sync/unsynced-changes';
 
 import { convertToThousandths, PRODUCT_INPUT } from './records';
 
-export const ALL_ROWS = { offset: 0, limit: 100_000 };
 export const EXACT_CASH = { paymentMethod: 'cash', tendered: null };
 
 export function addProduct(device, { stock = 10, ...fields } = {}) {
@@ -59,7 +63,7 @@ export async function sellProduct(
 }
 
 export function voidWithReason(device, saleId, reason = 'Erreur de caisse') {
-  return voidSale(device.context, { saleId, reason, backdatedMovements: [] });
+  return voidSale(device.context, { saleId, reason, backdatedProductIds: [] });
 }
 
 /** In whole units. */
@@ -101,4 +105,32 @@ export async function refuseUntilError(device, changeIds) {
   device.setFault({ mode: 'refuse', changeIds });
   for (let attempt = 0; attempt < 5; attempt += 1) await device.push();
   device.setFault({ mode: 'none' });
+}
+
+export function addSupplier(device) {
+  return createSupplier(device.context, { name: 'Grossiste', contact: null, note: null });
+}
+
+export async function deliverProduct(
+  device,
+  productId,
+  unitCount,
+  { unitCost = 900, supplierId, receivedAt = null } = {},
+) {
+  await saveDraftLines(device.context, 'delivery', [
+    { productId, qty: convertToThousandths(unitCount), unitCost },
+  ]);
+  return receiveDelivery(device.context, {
+    supplierId: supplierId ?? (await addSupplier(device)),
+    receivedAt,
+  });
+}
+
+export function enterCount(device, productId, unitCount) {
+  return saveDraftLines(device.context, 'count', [{ productId, qty: convertToThousandths(unitCount) }]);
+}
+
+export async function countProduct(device, productId, unitCount) {
+  await enterCount(device, productId, unitCount);
+  return validateCount(device.context, null);
 }

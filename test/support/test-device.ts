@@ -7,7 +7,6 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { onTestFinished } from 'vitest';
 
 import { createNodeCapabilities } from '@/dev/node/capabilities';
-import { pullAllPages } from '@/dev/node/sync-once';
 import { startFaultProxy } from '@/dev/stand-ins/fault-proxy';
 import { createBaseRecord } from '@/domain/sync/record';
 import { createEmitter } from '@/lib/emitter';
@@ -17,6 +16,7 @@ import { closeDevice, openDevice, openStore } from '@/services/device';
 import { getDeviceSettings } from '@/services/device-settings';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
 import { startSyncLoop } from '@/services/sync/sync-loop';
+import { pullAllPages } from '@/services/sync/sync-once';
 
 import { STORE_SETUP } from './records';
 import { generateContact, PASSWORD, selectServerRows, server } from './test-server';

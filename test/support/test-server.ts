@@ -5,6 +5,7 @@ import { afterAll, afterEach, beforeAll } from 'vitest';
 import { startLocalServer } from '@/dev/local-server';
 import { createTemporaryDatabase } from '@/dev/postgres';
 import { startInbox } from '@/dev/stand-ins/inbox';
+import { startPushRelay } from '@/dev/stand-ins/push-relay';
 import { createPool } from '@/server/database/connection';
 
 export const MINUTE_MS = 60_000;
@@ -17,6 +18,7 @@ export const server = {
   url: '',
   databaseUrl: '',
   inbox: null,
+  pushRelay: null,
   pool: null,
   /** Added to the server's clock and to every device's. */
   elapsedMs: 0,
@@ -31,8 +33,14 @@ beforeAll(async () => {
   const databaseUrl = database.url;
   server.databaseUrl = databaseUrl;
   server.inbox = await startInbox();
+  server.pushRelay = await startPushRelay();
   server.pool = createPool(databaseUrl, () => {});
-  runningServer = await startLocalServer({ databaseUrl, inbox: server.inbox, clock: server });
+  runningServer = await startLocalServer({
+    databaseUrl,
+    inbox: server.inbox,
+    clock: server,
+    pushSender: server.pushRelay.sender,
+  });
   server.url = runningServer.url;
 });
 
@@ -43,6 +51,7 @@ afterEach(() => {
 afterAll(async () => {
   await runningServer.close();
   await server.inbox.close();
+  await server.pushRelay.close();
   await server.pool.end();
   await database.dropDatabase();
 });

@@ -17,6 +17,7 @@ const STORE_TABLES = [
   `CREATE TABLE activity_entries (${RECORD},
     userId TEXT NOT NULL, action TEXT NOT NULL, entityType TEXT NOT NULL, entityId TEXT NOT NULL,
     summary TEXT NOT NULL, oldValue REAL, newValue REAL, note TEXT, at TEXT NOT NULL) STRICT`,
+  'CREATE INDEX activity_entries_by_time ON activity_entries (at, userId, action)',
   `CREATE TABLE drafts (
     userId TEXT NOT NULL, name TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (userId, name)) STRICT`,
 ];
@@ -32,7 +33,6 @@ const STOCK_TABLES = [
   'CREATE INDEX products_by_sku ON products (sku) WHERE sku IS NOT NULL',
   `CREATE TABLE product_costs (${RECORD},
     productId TEXT NOT NULL, amount INTEGER NOT NULL, qty INTEGER NOT NULL, currency TEXT NOT NULL) STRICT`,
-  'CREATE INDEX product_costs_by_product ON product_costs (productId, createdAt)',
   `CREATE TABLE stock_adjustments (${RECORD},
     productId TEXT NOT NULL, delta INTEGER NOT NULL, cause TEXT NOT NULL, note TEXT) STRICT`,
   `CREATE TABLE stock_movements (
@@ -40,6 +40,40 @@ const STOCK_TABLES = [
     delta INTEGER NOT NULL, counted INTEGER,
     PRIMARY KEY (productId, at, refId, reason)) STRICT, WITHOUT ROWID`,
   'CREATE INDEX stock_movements_by_count ON stock_movements (productId, at, refId) WHERE counted IS NOT NULL',
+  `CREATE TABLE cost_entries (
+    productId TEXT NOT NULL, at TEXT NOT NULL, refId TEXT NOT NULL, isReversal INTEGER NOT NULL,
+    amount INTEGER NOT NULL, qty INTEGER NOT NULL, currency TEXT NOT NULL,
+    PRIMARY KEY (productId, at, refId, isReversal)) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE stock_counts (${RECORD},
+    documentId TEXT NOT NULL, category TEXT, validatedAt TEXT NOT NULL, lines TEXT NOT NULL) STRICT`,
+  'CREATE INDEX stock_counts_by_document ON stock_counts (documentId)',
+  `CREATE TABLE draft_lines (
+    userId TEXT NOT NULL, draftName TEXT NOT NULL, productId TEXT NOT NULL, qty INTEGER NOT NULL,
+    unitCost INTEGER NOT NULL, lineCost INTEGER NOT NULL, enteredAt TEXT NOT NULL,
+    PRIMARY KEY (userId, draftName, productId)) STRICT, WITHOUT ROWID`,
+  `CREATE TABLE stock_alerts (${RECORD},
+    productId TEXT NOT NULL, stockQty INTEGER NOT NULL, threshold INTEGER NOT NULL, isOpen INTEGER NOT NULL) STRICT`,
+  'CREATE INDEX stock_alerts_by_product ON stock_alerts (isOpen, productId)',
+  'CREATE INDEX stock_alerts_by_time ON stock_alerts (createdAt)',
+  `CREATE TABLE local_alerts (
+    productId TEXT PRIMARY KEY, at TEXT NOT NULL, isOpen INTEGER NOT NULL,
+    isAnnounced INTEGER NOT NULL) STRICT, WITHOUT ROWID`,
+  'CREATE TABLE announced_alerts (id TEXT PRIMARY KEY) STRICT, WITHOUT ROWID',
+];
+
+const PURCHASING_TABLES = [
+  `CREATE TABLE suppliers (${EDITABLE_RECORD},
+    name TEXT NOT NULL, contact TEXT, note TEXT, archived INTEGER NOT NULL, searchText TEXT NOT NULL) STRICT`,
+  `CREATE TABLE deliveries (${RECORD},
+    documentId TEXT NOT NULL, supplierId TEXT NOT NULL, supplierName TEXT NOT NULL, receivedAt TEXT NOT NULL,
+    businessDay TEXT NOT NULL, currency TEXT NOT NULL, total INTEGER NOT NULL, lines TEXT NOT NULL) STRICT`,
+  'CREATE INDEX deliveries_by_document ON deliveries (documentId)',
+  'CREATE INDEX deliveries_by_time ON deliveries (receivedAt)',
+  'CREATE INDEX deliveries_by_supplier ON deliveries (supplierId, receivedAt)',
+  `CREATE TABLE delivery_cancellations (${RECORD},
+    reason TEXT NOT NULL, backdatedProductIds TEXT NOT NULL, delivery TEXT NOT NULL) STRICT`,
+  `CREATE TABLE movement_mirrors (${RECORD}, movements TEXT NOT NULL) STRICT`,
+  `CREATE TABLE cost_mirrors (${RECORD}, costs TEXT NOT NULL) STRICT`,
 ];
 
 const SALES_TABLES = [
@@ -59,7 +93,7 @@ const SALES_TABLES = [
   'CREATE INDEX sales_by_customer ON sales (customerId, businessDay, createdAt) WHERE customerId IS NOT NULL',
   'CREATE INDEX sales_by_counter ON sales (receiptCounter)',
   `CREATE TABLE sale_voids (${RECORD},
-    reason TEXT NOT NULL, businessDay TEXT NOT NULL, backdatedMovements TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
+    reason TEXT NOT NULL, businessDay TEXT NOT NULL, backdatedProductIds TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
   `CREATE TABLE set_aside_sales (${RECORD}, reason TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
   `CREATE TABLE daily_totals (
     businessDay TEXT NOT NULL, metric TEXT NOT NULL, dimension TEXT NOT NULL, amount INTEGER NOT NULL,
@@ -78,7 +112,7 @@ const SYNC_TABLES = [
   'INSERT INTO device_state DEFAULT VALUES',
   `CREATE TABLE pull_state (
     cursor TEXT NOT NULL DEFAULT '', isCatalogueReady INTEGER NOT NULL DEFAULT 0,
-    historyPct INTEGER NOT NULL DEFAULT 0, lastSyncedAt TEXT) STRICT`,
+    historyPct INTEGER NOT NULL DEFAULT 0, firstSyncedAt TEXT, lastSyncedAt TEXT) STRICT`,
   'INSERT INTO pull_state DEFAULT VALUES',
   `CREATE TABLE outbox (
     sequence INTEGER NOT NULL PRIMARY KEY, id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL, authorId TEXT NOT NULL,
@@ -101,4 +135,10 @@ const SYNC_TABLES = [
     type TEXT NOT NULL, id TEXT NOT NULL, record TEXT NOT NULL, PRIMARY KEY (type, id)) STRICT`,
 ];
 
-export const STORE_VERSION_1: Migration = [...STORE_TABLES, ...STOCK_TABLES, ...SALES_TABLES, ...SYNC_TABLES];
+export const STORE_VERSION_1: Migration = [
+  ...STORE_TABLES,
+  ...STOCK_TABLES,
+  ...PURCHASING_TABLES,
+  ...SALES_TABLES,
+  ...SYNC_TABLES,
+];

@@ -4,7 +4,6 @@ import type { CurrencyCode } from '@/domain/currencies';
 import type { PaymentMethod, Sale, SaleLine } from '@/domain/records/sale';
 import type { DailyMetric } from '@/domain/sync/effects';
 import type { RefusalReason } from '@/domain/sync/refusal';
-import type { BackdatedMovement } from '@/domain/sync/reversal';
 import type { BusinessDay } from '@/domain/time';
 import {
   createBooleanColumn,
@@ -51,7 +50,7 @@ export const saleVoids = sqliteTable('sale_voids', {
   ...createRecordColumns(),
   reason: text().notNull(),
   businessDay: text().notNull(),
-  backdatedMovements: createJsonColumn<BackdatedMovement[]>(),
+  backdatedProductIds: createJsonColumn<string[]>(),
   sale: createJsonColumn<Sale>(),
 });
 

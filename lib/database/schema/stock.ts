@@ -2,10 +2,12 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
 import type { AdjustmentCause } from '@/domain/records/stock-adjustment';
+import type { CountLine } from '@/domain/records/stock-count';
 import type { MovementReason } from '@/domain/sync/effects';
 import {
   createBooleanColumn,
   createEditableRecordColumns,
+  createJsonColumn,
   createRecordColumns,
 } from '@/lib/database/schema/columns';
 
@@ -48,4 +50,33 @@ export const stockMovements = sqliteTable('stock_movements', {
   reason: text().$type<MovementReason>().notNull(),
   delta: integer().notNull(),
   counted: integer(),
+});
+
+export const costEntries = sqliteTable('cost_entries', {
+  productId: text().notNull(),
+  at: text().notNull(),
+  refId: text().notNull(),
+  isReversal: createBooleanColumn(),
+  amount: integer().notNull(),
+  qty: integer().notNull(),
+  currency: text().$type<CurrencyCode>().notNull(),
+});
+
+export const stockCounts = sqliteTable('stock_counts', {
+  ...createRecordColumns(),
+  documentId: text().notNull(),
+  category: text(),
+  validatedAt: text().notNull(),
+  lines: createJsonColumn<CountLine[]>(),
+});
+
+/** The lines of a member's open delivery or count. One row each keeps an edit quick however many there are. */
+export const draftLines = sqliteTable('draft_lines', {
+  userId: text().notNull(),
+  draftName: text().$type<'delivery' | 'count'>().notNull(),
+  productId: text().notNull(),
+  qty: integer().notNull(),
+  unitCost: integer().notNull(),
+  lineCost: integer().notNull(),
+  enteredAt: text().notNull(),
 });

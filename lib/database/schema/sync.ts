@@ -23,6 +23,7 @@ export const pullState = sqliteTable('pull_state', {
   cursor: text().notNull(),
   isCatalogueReady: createBooleanColumn(),
   historyPct: integer().notNull(),
+  firstSyncedAt: text(),
   lastSyncedAt: text(),
 });
 

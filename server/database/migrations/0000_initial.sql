@@ -37,6 +37,84 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_contact_unique" UNIQUE("contact")
 );
 --> statement-breakpoint
+CREATE TABLE "cost_mirrors" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"costs" json NOT NULL,
+	CONSTRAINT "cost_mirrors_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deliveries" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"document_id" uuid NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"supplier_name" text NOT NULL,
+	"received_at" timestamp(3) with time zone NOT NULL,
+	"business_day" date NOT NULL,
+	"currency" text NOT NULL,
+	"total" bigint NOT NULL,
+	"lines" json NOT NULL,
+	CONSTRAINT "deliveries_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "delivery_cancellations" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"reason" text NOT NULL,
+	"backdated_product_ids" uuid[] NOT NULL,
+	"delivery" json NOT NULL,
+	CONSTRAINT "delivery_cancellations_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "movement_mirrors" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"movements" json NOT NULL,
+	CONSTRAINT "movement_mirrors_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "suppliers" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"field_stamps" json NOT NULL,
+	"name" text NOT NULL,
+	"contact" text,
+	"note" text,
+	"archived" boolean NOT NULL,
+	CONSTRAINT "suppliers_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "customers" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -65,7 +143,7 @@ CREATE TABLE "sale_voids" (
 	"byte_count" integer NOT NULL,
 	"reason" text NOT NULL,
 	"business_day" date NOT NULL,
-	"backdated_movements" json NOT NULL,
+	"backdated_product_ids" uuid[] NOT NULL,
 	"sale" json NOT NULL,
 	CONSTRAINT "sale_voids_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
@@ -177,6 +255,38 @@ CREATE TABLE "stock_adjustments" (
 	CONSTRAINT "stock_adjustments_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "stock_alerts" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"product_id" uuid NOT NULL,
+	"stock_qty" bigint NOT NULL,
+	"threshold" bigint NOT NULL,
+	"is_open" boolean NOT NULL,
+	CONSTRAINT "stock_alerts_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_counts" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"document_id" uuid NOT NULL,
+	"category" text,
+	"validated_at" timestamp(3) with time zone NOT NULL,
+	"lines" json NOT NULL,
+	CONSTRAINT "stock_counts_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "stock_movements" (
 	"store_id" uuid NOT NULL,
 	"product_id" uuid NOT NULL,
@@ -255,6 +365,7 @@ CREATE TABLE "session_devices" (
 	"store_id" uuid NOT NULL,
 	"session_id" uuid NOT NULL,
 	"device_id" uuid NOT NULL,
+	"push_token" text,
 	CONSTRAINT "session_devices_store_id_session_id_pk" PRIMARY KEY("store_id","session_id")
 );
 --> statement-breakpoint
@@ -319,6 +430,12 @@ ALTER TABLE "session_devices" ADD CONSTRAINT "session_devices_session_id_session
 CREATE INDEX "challenges_by_expiry" ON "challenges" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "cost_mirrors_by_version" ON "cost_mirrors" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "deliveries_by_version" ON "deliveries" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "deliveries_by_supplier" ON "deliveries" USING btree ("store_id","supplier_id");--> statement-breakpoint
+CREATE INDEX "delivery_cancellations_by_version" ON "delivery_cancellations" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "movement_mirrors_by_version" ON "movement_mirrors" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "suppliers_by_version" ON "suppliers" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "customers_by_version" ON "customers" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "sale_voids_by_version" ON "sale_voids" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "sales_by_version" ON "sales" USING btree ("store_id","version");--> statement-breakpoint
@@ -327,6 +444,9 @@ CREATE INDEX "product_costs_by_version" ON "product_costs" USING btree ("store_i
 CREATE INDEX "products_by_version" ON "products" USING btree ("store_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_by_name" ON "products" USING btree ("store_id","folded_name") WHERE NOT "products"."deleted";--> statement-breakpoint
 CREATE INDEX "stock_adjustments_by_version" ON "stock_adjustments" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "stock_alerts_by_version" ON "stock_alerts" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "stock_alerts_by_product" ON "stock_alerts" USING btree ("store_id","is_open","product_id");--> statement-breakpoint
+CREATE INDEX "stock_counts_by_version" ON "stock_counts" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "activity_entries_by_version" ON "activity_entries" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "members_by_version" ON "members" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statement-breakpoint

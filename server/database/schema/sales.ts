@@ -4,7 +4,6 @@ import { boolean, check, date, json, pgTable, text, uuid } from 'drizzle-orm/pg-
 import type { CurrencyCode } from '@/domain/currencies';
 import type { PaymentMethod, Sale, SaleLine } from '@/domain/records/sale';
 import type { RefusalReason } from '@/domain/sync/refusal';
-import type { BackdatedMovement } from '@/domain/sync/reversal';
 import {
   createBigintColumn,
   createDecimalColumn,
@@ -65,7 +64,7 @@ export const saleVoids = pgTable(
     ...createRecordColumns(),
     reason: text('reason').notNull(),
     businessDay: date('business_day').notNull(),
-    backdatedMovements: json('backdated_movements').$type<BackdatedMovement[]>().notNull(),
+    backdatedProductIds: uuid('backdated_product_ids').array().notNull(),
     sale: json('sale').$type<Sale>().notNull(),
   },
   (table) => createRecordIndexes('sale_voids', table),

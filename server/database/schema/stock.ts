@@ -1,8 +1,20 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, integer, pgTable, primaryKey, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
 import type { AdjustmentCause } from '@/domain/records/stock-adjustment';
+import type { CountLine } from '@/domain/records/stock-count';
 import type { MovementReason } from '@/domain/sync/effects';
 import {
   createBigintColumn,
@@ -77,4 +89,31 @@ export const stockMovements = pgTable(
     counted: createBigintColumn('counted'),
   },
   (table) => [primaryKey({ columns: [table.storeId, table.productId, table.at, table.refId, table.reason] })],
+);
+
+export const stockCounts = pgTable(
+  'stock_counts',
+  {
+    ...createRecordColumns(),
+    documentId: uuid('document_id').notNull(),
+    category: text('category'),
+    validatedAt: createTimestampColumn('validated_at').notNull(),
+    lines: json('lines').$type<CountLine[]>().notNull(),
+  },
+  (table) => createRecordIndexes('stock_counts', table),
+);
+
+export const stockAlerts = pgTable(
+  'stock_alerts',
+  {
+    ...createRecordColumns(),
+    productId: uuid('product_id').notNull(),
+    stockQty: createBigintColumn('stock_qty').notNull(),
+    threshold: createBigintColumn('threshold').notNull(),
+    isOpen: boolean('is_open').notNull(),
+  },
+  (table) => [
+    ...createRecordIndexes('stock_alerts', table),
+    index('stock_alerts_by_product').on(table.storeId, table.isOpen, table.productId),
+  ],
 );

@@ -121,6 +121,7 @@ export const sessionDevices = pgTable(
       .notNull()
       .references(() => sessions.id, { onDelete: 'cascade' }),
     deviceId: uuid('device_id').notNull(),
+    pushToken: text('push_token'),
   },
   (table) => [
     primaryKey({ columns: [table.storeId, table.sessionId] }),
