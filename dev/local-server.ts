@@ -1,6 +1,7 @@
 import type { Inbox } from '@/dev/stand-ins/inbox';
 import type { Clock } from '@/lib/capabilities';
 import { systemClock } from '@/platform/system-time';
+import type { PushSender } from '@/server/alerts/push-sender';
 import { readServerConfig } from '@/server/config';
 import { createSmtpSender } from '@/server/mail/smtp-sender';
 import { startServer, type RunningServer } from '@/server/start-server';
@@ -9,13 +10,14 @@ export type LocalServerOptions = {
   databaseUrl: string;
   inbox: Inbox;
   clock?: Clock;
+  pushSender?: PushSender;
   webDirectory?: string;
   environment?: Record<string, string>;
 };
 
 /** The real server on a free loopback port, sending its mail to `inbox`. */
 export function startLocalServer(options: LocalServerOptions): Promise<RunningServer> {
-  const { databaseUrl, inbox, clock = systemClock, webDirectory, environment } = options;
+  const { databaseUrl, inbox, clock = systemClock, environment, ...serverOptions } = options;
   const config = readServerConfig({
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.smtpUrl,
@@ -24,5 +26,5 @@ export function startLocalServer(options: LocalServerOptions): Promise<RunningSe
     AUTH_REQUESTS_PER_MINUTE: '100000',
     ...environment,
   });
-  return startServer({ config, clock, webDirectory, mailSender: createSmtpSender(config) });
+  return startServer({ ...serverOptions, config, clock, mailSender: createSmtpSender(config) });
 }

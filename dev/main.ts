@@ -12,6 +12,7 @@ import { hasSampleShop, seedSampleShop } from '@/dev/sample-shop/seed';
 import { startControlPage } from '@/dev/stand-ins/control-page';
 import { startFaultProxy } from '@/dev/stand-ins/fault-proxy';
 import { startInbox } from '@/dev/stand-ins/inbox';
+import { startPushRelay } from '@/dev/stand-ins/push-relay';
 import { buildWorkers } from '@/scripts/build-workers';
 import { spawnExpo } from '@/scripts/expo-cli';
 
@@ -40,7 +41,8 @@ async function main(): Promise<void> {
 
   const databaseUrl = await resolveDatabaseUrl();
   const inbox = await startInbox(({ to, subject }) => console.log(`Message to ${to}: ${subject}`));
-  const server = await startLocalServer({ databaseUrl, inbox });
+  const pushRelay = await startPushRelay(listenHost);
+  const server = await startLocalServer({ databaseUrl, inbox, pushSender: pushRelay.sender });
   if (!(await hasSampleShop(databaseUrl))) {
     console.log('Filling the sample shop…');
     await seedSampleShop(databaseUrl);
@@ -56,6 +58,7 @@ async function main(): Promise<void> {
 
   const expo = spawnExpo(['start', 'dev', '--port', String(appPort), isOpenToLan ? '--lan' : '--localhost'], {
     EXPO_PUBLIC_SERVER_URL: apiUrl,
+    EXPO_PUBLIC_PUSH_RELAY_URL: `http://${publicHost}:${new URL(pushRelay.url).port}`,
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   console.log(`
@@ -69,7 +72,7 @@ async function main(): Promise<void> {
 `);
 
   await once(expo, 'exit');
-  await Promise.all([controlPage, proxy, server, inbox].map((service) => service.close()));
+  await Promise.all([controlPage, proxy, pushRelay, server, inbox].map((service) => service.close()));
   process.exitCode = expo.exitCode ?? 0;
 }
 

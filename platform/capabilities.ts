@@ -1,9 +1,11 @@
 import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
 
 import type { Capabilities } from '@/lib/capabilities';
 import { createDatabaseFiles } from '@/platform/database-files';
 import { connectivity, lifecycle } from '@/platform/device-events';
 import { createDocuments } from '@/platform/documents';
+import { createNotifications } from '@/platform/notifications';
 import { createRuntime } from '@/platform/runtime';
 import { secretStorage } from '@/platform/secrets';
 import { systemClock, systemTimers } from '@/platform/system-time';
@@ -14,10 +16,12 @@ export function createCapabilities(): Capabilities {
     clock: systemClock,
     timers: systemTimers,
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
+    listLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
     connectivity,
     lifecycle,
     secrets: secretStorage,
     databaseFiles: createDatabaseFiles(),
     documents: createDocuments(),
+    notifications: createNotifications(),
   };
 }

@@ -1,12 +1,13 @@
 import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { useCapabilities } from '@/providers/capabilities-provider';
 import { QUERY_KEYS } from '@/providers/query-client';
 import { createRequiredContext } from '@/providers/required-context';
 import type { DeviceContext } from '@/services/context';
-import { openDevice } from '@/services/device';
 import { getDeviceSettings, type DeviceSettings } from '@/services/device-settings';
+
+export const [DeviceOpenerProvider, useDeviceOpener] =
+  createRequiredContext<() => Promise<DeviceContext>>('DeviceOpenerProvider');
 
 export const [DeviceProvider, useDevice] = createRequiredContext<DeviceContext>('DeviceProvider');
 
@@ -21,11 +22,11 @@ type DeviceStartup = {
 };
 
 export function useDeviceStartup(): DeviceStartup {
-  const capabilities = useCapabilities();
+  const getDevice = useDeviceOpener();
   const queryClient = useQueryClient();
   const deviceQuery = useQuery({
     queryKey: QUERY_KEYS.device,
-    queryFn: () => openDevice(capabilities),
+    queryFn: getDevice,
     structuralSharing: false,
   });
   const device = deviceQuery.data;

@@ -2,7 +2,7 @@ import { useLocales } from 'expo-localization';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
-import { LANGUAGES, type Language } from '@/domain/language';
+import { selectLanguage, type Language } from '@/domain/language';
 import { createI18n } from '@/lib/i18n';
 import { useDeviceSettings } from '@/providers/device-provider';
 import { createRequiredContext } from '@/providers/required-context';
@@ -12,11 +12,8 @@ const [LanguageContext, useLanguage] = createRequiredContext<Language>('Language
 export { useLanguage };
 
 export function LanguageProvider({ children }: { children: ReactNode }): ReactNode {
-  const chosenLanguage = useDeviceSettings().language;
-  const [phoneLanguage] = useLocales().flatMap((locale) =>
-    LANGUAGES.filter((code) => code === locale.languageCode),
-  );
-  const language = chosenLanguage ?? phoneLanguage ?? 'fr';
+  const phoneCodes = useLocales().map((locale) => locale.languageCode);
+  const language = selectLanguage([useDeviceSettings().language, ...phoneCodes]);
   const i18n = useMemo(() => createI18n(language), [language]);
   return (
     <LanguageContext value={language}>

@@ -12,7 +12,6 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/layout';
 import type { BusinessDay } from '@/domain/time';
-import { useToday } from '@/hooks/use-today';
 
 type OptionFieldProps<Value> = FieldProps & { options: Option<Value>[] };
 
@@ -61,12 +60,11 @@ export function SwitchField({ name, label, hint }: FieldProps): ReactNode {
   return <SwitchRow label={label} hint={hint} value={value} onChange={setValue} />;
 }
 
-export function DayField(field: FieldProps): ReactNode {
+export function DayField({ maxDay, ...field }: FieldProps & { maxDay: BusinessDay }): ReactNode {
   const { value, setValue } = useFormField<BusinessDay>(field.name);
-  const today = useToday();
   return (
     <Field {...field}>
-      <DateInput label={field.label} value={value} maxDay={today} onChange={setValue} />
+      <DateInput label={field.label} value={value} maxDay={maxDay} onChange={setValue} />
     </Field>
   );
 }

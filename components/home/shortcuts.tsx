@@ -13,8 +13,11 @@ import { useWorkspace } from '@/providers/store-provider';
 
 const SHORTCUTS: { labelKey: ParseKeys; icon: IconName; href: Href; permissions?: Permission[] }[] = [
   { labelKey: 'customers.title', icon: 'account-group', href: '/customers' },
-  { labelKey: 'settings.loyalty', icon: 'star', href: '/settings/loyalty', permissions: ['settings'] },
-  { labelKey: 'settings.store', icon: 'store-cog', href: '/settings/store', permissions: ['settings'] },
+  { labelKey: 'deliveries.title', icon: 'truck', href: '/deliveries', permissions: ['receive_delivery'] },
+  { labelKey: 'counts.title', icon: 'clipboard-check', href: '/counts', permissions: ['stock_count'] },
+  { labelKey: 'suppliers.title', icon: 'store', href: '/suppliers', permissions: ['receive_delivery'] },
+  { labelKey: 'alerts.title', icon: 'bell', href: '/alerts' },
+  { labelKey: 'activity.title', icon: 'history', href: '/activity', permissions: ['manage_team'] },
 ];
 
 export function Shortcuts(): ReactNode {

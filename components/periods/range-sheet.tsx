@@ -30,8 +30,8 @@ export function RangeSheet({ initialPeriod, onSelect, onClose }: RangeSheetProps
   });
   return (
     <FormSheet title={t('periods.title')} form={form} submitLabel={t('common.apply')} onClose={onClose}>
-      <DayField name="firstDay" label={t('periods.firstDay')} />
-      <DayField name="lastDay" label={t('periods.lastDay')} />
+      <DayField maxDay={today} name="firstDay" label={t('periods.firstDay')} />
+      <DayField maxDay={today} name="lastDay" label={t('periods.lastDay')} />
     </FormSheet>
   );
 }

@@ -12,7 +12,7 @@ export function ProductRow({
   onPress,
 }: {
   product: StockedProduct;
-  onPress?: () => void;
+  onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatQuantity } = useFormatter();

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductRow } from '@/components/products/product-row';
 import { ProductSearchBar } from '@/components/products/product-search-bar';
+import { ShareOrderButton, StockActions } from '@/components/stock/stock-actions';
 import { IconButton } from '@/components/ui/button';
 import { IntroCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
@@ -61,10 +62,7 @@ export function StockScreen(): ReactNode {
       <PagedList
         query={query}
         renderItem={(product) => (
-          <ProductRow
-            product={product}
-            onPress={canManage ? () => router.push(`/products/${product.id}/edit`) : undefined}
-          />
+          <ProductRow product={product} onPress={() => router.push(`/products/${product.id}`)} />
         )}
         emptyState={
           isUnfiltered
@@ -84,7 +82,9 @@ export function StockScreen(): ReactNode {
             >
               <StockCounters selectedFilter={filter} />
             </IntroCard>
+            <StockActions />
             <ProductSearchBar value={search} onChange={setSearch} />
+            {filter === 'low' && Boolean(query.data?.length) && <ShareOrderButton />}
           </>
         }
       />

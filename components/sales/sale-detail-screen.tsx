@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DocumentBlocks } from '@/components/sales/document-blocks';
 import { SaleStatusPill } from '@/components/sales/sale-row';
-import { VoidSheet } from '@/components/sales/void-sheet';
+import { ReversalSheet } from '@/components/stock/reversal-sheet';
 import { Button } from '@/components/ui/button';
 import { Card, IntroCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
@@ -17,11 +17,14 @@ import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { listSaleBlocks } from '@/lib/documents/receipt-document';
+import { useStoreSession } from '@/providers/store-provider';
 import { findSale, type SaleDetail } from '@/services/sales/sale-queries';
+import { voidSale } from '@/services/sales/void-sale';
 
 function SaleView({ sale }: { sale: SaleDetail }): ReactNode {
   const localizer = useLocalizer();
   const { t, formatMoney, formatDateTime } = localizer;
+  const { context } = useStoreSession();
   const canVoid = usePermission('void_sale') && sale.status === 'completed';
   const [isVoiding, setIsVoiding] = useState(false);
   return (
@@ -87,7 +90,18 @@ function SaleView({ sale }: { sale: SaleDetail }): ReactNode {
       <Card title={t('common.lineCount', { count: sale.lines.length })}>
         <DocumentBlocks blocks={listSaleBlocks(sale, localizer)} />
       </Card>
-      {isVoiding && <VoidSheet sale={sale} onClose={() => setIsVoiding(false)} />}
+      {isVoiding && (
+        <ReversalSheet
+          title={t('sales.voidTitle', { number: sale.number })}
+          message={t('sales.voidMessage', { total: formatMoney(sale.total) })}
+          submitLabel={t('sales.void')}
+          reasons={t('sales.voidReasons', { returnObjects: true })}
+          lines={sale.lines}
+          movedAt={sale.createdAt}
+          onSubmit={(request) => voidSale(context, { ...request, saleId: sale.id })}
+          onClose={() => setIsVoiding(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { FirstSyncScreen } from '@/components/account/first-sync-screen';
+import { AlertListener } from '@/components/alerts/alert-listener';
 import { StartupScreen } from '@/components/shell/startup-screen';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useDeviceSettings } from '@/providers/device-provider';
@@ -11,7 +12,12 @@ function WorkspaceGate({ children }: { children: ReactNode }): ReactNode {
   const { data: workspace, error, retry } = useStoreQuery(findReadyWorkspace);
   if (workspace === undefined) return <StartupScreen error={error} retry={retry} />;
   if (workspace === null) return <FirstSyncScreen />;
-  return <WorkspaceProvider value={workspace}>{children}</WorkspaceProvider>;
+  return (
+    <WorkspaceProvider value={workspace}>
+      {children}
+      <AlertListener />
+    </WorkspaceProvider>
+  );
 }
 
 function OpenStore({

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +8,9 @@ import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Amount, Text } from '@/components/ui/text';
-import { getRecordHref } from '@/hooks/navigation';
 import { useAction } from '@/hooks/use-action';
 import { useFormatter } from '@/hooks/use-formatter';
+import { useRecordLink } from '@/hooks/use-record-link';
 import { usePagedQuery } from '@/hooks/use-store-query';
 import { joinDetails } from '@/lib/format';
 import { useConfirmation } from '@/providers/confirmation-provider';
@@ -55,13 +54,12 @@ function UnsyncedRow({ change }: { change: UnsyncedChange }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatShortDateTime } = useFormatter();
   const state = change.state === 'error' ? 'error' : 'pending';
-  const href = getRecordHref(change.subject);
   return (
     <ListRow
       badge={{ hue: SYNC_STATE_HUES[state], icon: state === 'error' ? 'cloud-alert' : 'cloud-upload' }}
       title={t(`sync.kinds.${change.kind}`)}
       detail={joinDetails([change.subjectName, formatShortDateTime(change.at)])}
-      onPress={href ? () => router.push(href) : undefined}
+      onPress={useRecordLink(change.subject)}
       footer={state === 'error' && <RefusalActions change={change} />}
     >
       {change.amount !== null && <Amount>{formatMoney(change.amount)}</Amount>}

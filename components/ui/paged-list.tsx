@@ -42,7 +42,7 @@ export function VirtualList<Item>(props: VirtualListProps<Item>): ReactNode {
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
       numColumns={columnCount}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={header === undefined ? null : <View style={styles.header}>{header}</View>}
       ListEmptyComponent={placeholder}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}

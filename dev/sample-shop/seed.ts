@@ -7,9 +7,9 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 
 import { startLocalServer } from '@/dev/local-server';
 import { createNodeCapabilities } from '@/dev/node/capabilities';
-import { syncOnce } from '@/dev/node/sync-once';
 import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
 import { createCatalogue, sellRandomCart } from '@/dev/sample-shop/trade';
+import { runWeeklyTasks } from '@/dev/sample-shop/weekly-tasks';
 import { createSeededRandom } from '@/dev/seeded-random';
 import { startInbox, type Inbox } from '@/dev/stand-ins/inbox';
 import { COUNTRIES } from '@/domain/countries';
@@ -21,6 +21,7 @@ import type { DeviceContext, StoreContext } from '@/services/context';
 import { closeDevice, openDevice, openStore } from '@/services/device';
 import { voidSale } from '@/services/sales/void-sale';
 import { updateStore } from '@/services/store/store-settings';
+import { syncOnce } from '@/services/sync/sync-once';
 
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
@@ -58,8 +59,9 @@ async function recordTrade(
       setTime(timeMs);
       const saleId = await sellRandomCart(context, catalogue, random);
       if (random.drawBoolean(0.01))
-        await voidSale(context, { saleId, reason: 'Erreur de saisie', backdatedMovements: [] });
+        await voidSale(context, { saleId, reason: 'Erreur de saisie', backdatedProductIds: [] });
     }
+    if ((dayMs - firstDayMs) % (7 * DAY_MS) === 4 * DAY_MS) await runWeeklyTasks(context, catalogue, random);
     await syncOnce(context);
   }
 }

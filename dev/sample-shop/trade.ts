@@ -6,6 +6,7 @@ import { generateId } from '@/lib/random';
 import type { StoreContext } from '@/services/context';
 import { createCustomer } from '@/services/customers/customer-commands';
 import { createProduct } from '@/services/products/product-commands';
+import { createSupplier } from '@/services/purchasing/suppliers';
 import { confirmSale } from '@/services/sales/confirm-sale';
 
 const CUSTOMER_NAMES = [
@@ -18,17 +19,19 @@ const CUSTOMER_NAMES = [
   'Khady Sarr',
   'Kofi Mensah',
 ];
+const SUPPLIER_NAMES = ['Grossiste Tilène', 'Ndiaye & Frères', 'Dépôt du Port'];
 const PAYMENT_METHOD_MIX = ['cash', 'cash', 'cash', 'cash', 'mobile_money'] as const;
 
 export type Catalogue = {
-  products: ((typeof SAMPLE_GOODS)[number] & { id: string })[];
+  products: ((typeof SAMPLE_GOODS)[number] & { id: string; fullStock: number })[];
+  supplierIds: string[];
   customers: { id: string; name: string }[];
 };
 
 export async function createCatalogue(context: StoreContext): Promise<Catalogue> {
-  const catalogue: Catalogue = { products: [], customers: [] };
+  const catalogue: Catalogue = { products: [], customers: [], supplierIds: [] };
   for (const [index, good] of SAMPLE_GOODS.entries()) {
-    const openingStock = Math.round(1500 / (index + 1) ** 0.8) * ONE_UNIT;
+    const openingStock = Math.round(200 / (index + 1) ** 0.6) * ONE_UNIT;
     const sku = `A${String(index + 1).padStart(3, '0')}`;
     const id = await createProduct(context, {
       ...good,
@@ -37,11 +40,14 @@ export async function createCatalogue(context: StoreContext): Promise<Catalogue>
       lowStockThreshold: null,
       openingStock,
     });
-    catalogue.products.push({ ...good, id });
+    catalogue.products.push({ ...good, id, fullStock: openingStock });
   }
   for (const [index, name] of CUSTOMER_NAMES.entries()) {
     const id = await createCustomer(context, { name, phone: `+22177000000${index}`, note: null });
     catalogue.customers.push({ id, name });
+  }
+  for (const name of SUPPLIER_NAMES) {
+    catalogue.supplierIds.push(await createSupplier(context, { name, contact: '33 800 00 00', note: null }));
   }
   return catalogue;
 }

@@ -1,8 +1,12 @@
 import account from '@/locales/en/account.json';
+import activity from '@/locales/en/activity.json';
+import alerts from '@/locales/en/alerts.json';
 import common from '@/locales/en/common.json';
 import countries from '@/locales/en/countries.json';
+import counts from '@/locales/en/counts.json';
 import currencies from '@/locales/en/currencies.json';
 import customers from '@/locales/en/customers.json';
+import deliveries from '@/locales/en/deliveries.json';
 import errors from '@/locales/en/errors.json';
 import figures from '@/locales/en/figures.json';
 import home from '@/locales/en/home.json';
@@ -12,6 +16,8 @@ import receipt from '@/locales/en/receipt.json';
 import sales from '@/locales/en/sales.json';
 import scanner from '@/locales/en/scanner.json';
 import settings from '@/locales/en/settings.json';
+import stock from '@/locales/en/stock.json';
+import suppliers from '@/locales/en/suppliers.json';
 import sync from '@/locales/en/sync.json';
 import tabs from '@/locales/en/tabs.json';
 import team from '@/locales/en/team.json';
@@ -20,10 +26,14 @@ import validation from '@/locales/en/validation.json';
 
 export const en = {
   account,
+  activity,
+  alerts,
   common,
   countries,
+  counts,
   currencies,
   customers,
+  deliveries,
   errors,
   figures,
   home,
@@ -33,6 +43,8 @@ export const en = {
   sales,
   scanner,
   settings,
+  stock,
+  suppliers,
   sync,
   tabs,
   team,

@@ -1,9 +1,13 @@
 import type { en } from '@/locales/en/translation';
 import account from '@/locales/fr/account.json';
+import activity from '@/locales/fr/activity.json';
+import alerts from '@/locales/fr/alerts.json';
 import common from '@/locales/fr/common.json';
 import countries from '@/locales/fr/countries.json';
+import counts from '@/locales/fr/counts.json';
 import currencies from '@/locales/fr/currencies.json';
 import customers from '@/locales/fr/customers.json';
+import deliveries from '@/locales/fr/deliveries.json';
 import errors from '@/locales/fr/errors.json';
 import figures from '@/locales/fr/figures.json';
 import home from '@/locales/fr/home.json';
@@ -13,6 +17,8 @@ import receipt from '@/locales/fr/receipt.json';
 import sales from '@/locales/fr/sales.json';
 import scanner from '@/locales/fr/scanner.json';
 import settings from '@/locales/fr/settings.json';
+import stock from '@/locales/fr/stock.json';
+import suppliers from '@/locales/fr/suppliers.json';
 import sync from '@/locales/fr/sync.json';
 import tabs from '@/locales/fr/tabs.json';
 import team from '@/locales/fr/team.json';
@@ -21,10 +27,14 @@ import validation from '@/locales/fr/validation.json';
 
 export const fr: typeof en = {
   account,
+  activity,
+  alerts,
   common,
   countries,
+  counts,
   currencies,
   customers,
+  deliveries,
   errors,
   figures,
   home,
@@ -34,6 +44,8 @@ export const fr: typeof en = {
   sales,
   scanner,
   settings,
+  stock,
+  suppliers,
   sync,
   tabs,
   team,

@@ -41,7 +41,7 @@ test('a sale left on the phone at an offline sign-out is announced, and syncs at
   await sellForCash(owner, ['Oil 1 L']);
   await owner.openTab('Me');
   await owner.tapButton('Sign out');
-  await owner.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await owner.confirmDialog('Sign out');
   await owner.expectText('1 record on this phone is not synced yet');
 
   await owner.goOnline();

@@ -91,9 +91,12 @@ test('a price edited while the product is in the cart applies to the cart', asyn
   await owner.tapButton('Back');
   await owner.openTab('Stock');
   await owner.tapRow('Oil 1 L');
+  await owner.tapButton('Edit');
 
   await owner.fillField('Sale price', '1 250');
   await owner.tapButton('Save');
+  await owner.expectValue('Sale price', '1,250 F');
+  await owner.tapButton('Back');
 
   await openCheckout(owner, []);
   await owner.expectValue('To pay', '1,250 F');

@@ -19,6 +19,7 @@ export function createLocators(page) {
         .filter({ has: page.getByText(title, { exact: true }) })
         .first()
         .click(),
+    confirmDialog: (name) => page.getByRole('dialog').getByRole('button', { name, exact: true }).click(),
     chooseOption: (name) => page.getByRole('radio', { name, exact: true }).last().click(),
     fillField: (name, value) => getField(name).fill(String(value)),
     openTab: (name) => page.getByRole('tab', { name, exact: true }).click(),

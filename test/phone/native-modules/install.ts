@@ -13,7 +13,10 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => ({
   getRandomValues: (bytes) => jest.requireActual('node:crypto').randomFillSync(bytes),
 }));
-jest.mock('expo-localization', () => ({ useLocales: () => [{ languageCode: 'fr' }] }));
+jest.mock('expo-localization', () => ({
+  useLocales: () => [{ languageCode: 'fr' }],
+  getLocales: () => [{ languageCode: 'fr' }],
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-constants', () => ({
@@ -34,6 +37,18 @@ jest.mock('expo-camera', () => ({
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { DEFAULT: 5 },
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
 }));
 
 jest.mock('expo-print', () => ({

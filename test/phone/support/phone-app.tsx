@@ -1,13 +1,19 @@
+import { mkdtempSync } from 'node:fs';
+import { join } from 'node:path';
+
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 
 import { AppRoot } from '@/components/shell/app-root';
-import { syncOnce } from '@/dev/node/sync-once';
+import { createNodeCapabilities } from '@/dev/node/capabilities';
 import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
 import { createCapabilities } from '@/platform/capabilities';
 import { requestSignIn, verifyCode } from '@/services/account/sign-in';
-import { openDevice, openStore } from '@/services/device';
+import { createDeviceOpener, openDevice, openStore } from '@/services/device';
+import { syncOnce } from '@/services/sync/sync-once';
+
+import { rootDirectory } from '../native-modules/expo-file-system';
 
 configure({ asyncUtilTimeout: 20_000 });
 
@@ -19,14 +25,21 @@ beforeEach(() => {
 /** The phone's real adapters, over the stand-ins for their native modules. */
 export const capabilities = { ...createCapabilities(), defaultServerUrl: process.env.PHONE_SERVER_URL };
 
+export const getDevice = createDeviceOpener(capabilities);
+
+export function openSecondDevice() {
+  const { secrets, databaseFiles } = createNodeCapabilities(mkdtempSync(join(rootDirectory, 'device-')), '');
+  return openDevice({ ...capabilities, secrets, databaseFiles });
+}
+
 export async function listCodes(contact) {
   const response = await fetch(`${process.env.PHONE_INBOX_URL}/messages?to=${encodeURIComponent(contact)}`);
   return (await response.json()).map((message) => message.code);
 }
 
 /** Signs in through the services and returns a context on the app's files. */
-export async function signInToSampleShop() {
-  const device = await openDevice(capabilities);
+export async function signInToSampleShop(otherDevice) {
+  const device = otherDevice ?? (await getDevice());
   const challenge = await requestSignIn(device, { ...SAMPLE_OWNER, language: 'fr' });
   // Test files run in parallel, so the newest code may belong to another one.
   for (const code of await listCodes(SAMPLE_OWNER.contact)) {
@@ -40,7 +53,7 @@ export async function signInToSampleShop() {
 }
 
 export async function launchApp(expectedText = 'Bonjour Awa') {
-  render(<AppRoot capabilities={capabilities} routes={getMockContext('./app')} />);
+  render(<AppRoot capabilities={capabilities} getDevice={getDevice} routes={getMockContext('./app')} />);
   await screen.findByText(expectedText);
 }
 

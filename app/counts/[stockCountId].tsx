@@ -1,0 +1,1 @@
+export { CountDetailScreen as default } from '@/components/stock/count-detail-screen';

@@ -1,0 +1,1 @@
+export { CountsScreen as default } from '@/components/stock/counts-screen';

@@ -1,0 +1,1 @@
+export { OpenCountScreen as default } from '@/components/stock/open-count-screen';

@@ -1,0 +1,1 @@
+export { ReviewCountScreen as default } from '@/components/stock/review-count-screen';

@@ -1,0 +1,1 @@
+export { DeliveryDetailScreen as default } from '@/components/purchasing/delivery-detail-screen';

@@ -1,0 +1,1 @@
+export { CreateDeliveryScreen as default } from '@/components/purchasing/create-delivery-screen';

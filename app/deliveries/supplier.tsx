@@ -1,0 +1,1 @@
+export { SelectSupplierScreen as default } from '@/components/purchasing/suppliers-screen';

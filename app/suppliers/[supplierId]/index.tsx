@@ -1,0 +1,1 @@
+export { SupplierDetailScreen as default } from '@/components/purchasing/supplier-detail-screen';
