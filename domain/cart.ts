@@ -12,6 +12,7 @@ import {
   type SaleTermsProblem,
   type SaleTotals,
 } from '@/domain/sale-totals';
+import { getBusinessDay, type Timestamp } from '@/domain/time';
 
 export type Cart = Pick<
   SaleFields,
@@ -127,6 +128,31 @@ export function computeCartTotals(cart: Cart, store: Store): SaleTotals {
 export function computeTender(payment: Payment, total: Money): Pick<SaleFields, 'tendered' | 'change'> {
   const tendered = payment.paymentMethod === 'cash' ? (payment.tendered ?? total) : total;
   return { tendered, change: tendered - total };
+}
+
+/** Requires a cart for which `findCartProblem` returns null. */
+export function buildSaleFields(
+  cart: Cart,
+  payment: Payment,
+  store: Store,
+  header: { number: string; at: Timestamp },
+): SaleFields {
+  const terms = buildSaleTerms(cart, store);
+  const { subtotal, discountTotal, vatTotal, total, pointsEarned, pointsRedeemed } = computeSaleTotals(terms);
+  return {
+    ...terms,
+    ...computeTender(payment, total),
+    number: header.number,
+    businessDay: getBusinessDay(header.at, store.timeZone),
+    currency: store.currency,
+    paymentMethod: payment.paymentMethod,
+    subtotal,
+    discountTotal,
+    vatTotal,
+    total,
+    pointsEarned,
+    pointsRedeemed,
+  };
 }
 
 /** The amounts above `total` that a customer is likely to hand over, ascending. */

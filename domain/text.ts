@@ -36,3 +36,8 @@ export function sanitizeText(text: string): string {
     .replace(/[^\S\n]+/g, ' ')
     .trim();
 }
+
+/** Prefers the spelling already in use, so that "boissons" joins "Boissons". */
+export function findSpelling(text: string, spellingsInUse: string[]): string {
+  return spellingsInUse.find((spelling) => foldText(spelling) === foldText(text)) ?? text;
+}

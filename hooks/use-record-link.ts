@@ -16,6 +16,7 @@ export function useRecordLink({ type, id }: RecordKey): (() => void) | undefined
     supplier: `/suppliers/${id}`,
     delivery: `/deliveries/${id}`,
     deliveryCancellation: `/deliveries/${id}`,
+    expense: `/expenses/${id}`,
     stockCount: `/counts/${id}`,
   };
   const href = hrefs[type];

@@ -1,6 +1,8 @@
 import type { AlertPush } from '@/domain/records/stock-alert';
+import type { ReportProgress } from '@/lib/chunks';
 import type { DatabaseFiles } from '@/lib/database/driver';
 import type { PrintDocument } from '@/lib/documents/print-document';
+import type { Report } from '@/lib/reports/report';
 
 export type Unsubscribe = () => void;
 
@@ -75,6 +77,7 @@ export type ServiceCapabilities = {
 export type Documents = {
   printDocument: (document: PrintDocument) => Promise<void>;
   sharePdf: (document: PrintDocument) => Promise<void>;
+  shareWorkbook: (report: Report, reportProgress: ReportProgress) => Promise<void>;
   /** Resolves with `copied` where there is no share sheet and the text went to the clipboard. */
   shareText: (text: string) => Promise<'shared' | 'copied'>;
   /** Loads the code that is otherwise loaded on first use. */

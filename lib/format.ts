@@ -18,6 +18,7 @@ const GROUP_SEPARATORS = { fr: NO_BREAK_SPACE, en: ',' };
 const DATE_LOCALES = { fr, en: enGB };
 
 export type Formatter = {
+  language: Language;
   formatMoney: (amount: Money) => string;
   formatQuantity: (qty: Quantity) => string;
   /** With its sign: `+2`, `−0.5`. */
@@ -65,6 +66,7 @@ export function createFormatter(
   const formatQuantity = (qty: Quantity): string => formatNumber(qty / 10 ** QUANTITY_DECIMAL_COUNT);
 
   return {
+    language,
     formatMoney(amount) {
       const sign = amount < 0 ? '−' : '';
       const magnitude = formatMagnitude((Math.abs(amount) / 10 ** decimalCount).toFixed(decimalCount));
@@ -93,4 +95,8 @@ export function getRoleName(role: Pick<Role, 'name' | 'preset'>, t: TFunction): 
 
 export function summarizeNames(names: string[]): string {
   return names.slice(0, MAX_LISTED_NAME_COUNT).join(', ') + (names.length > MAX_LISTED_NAME_COUNT ? '…' : '');
+}
+
+export function describeTill(till: { receiptPrefix: string; name: string; userName: string }): string {
+  return `${till.receiptPrefix} (${till.userName}, ${till.name})`;
 }

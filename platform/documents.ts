@@ -4,7 +4,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { Documents } from '@/lib/capabilities';
-import { buildFileName } from '@/lib/documents/file-name';
+import { buildFileName, WORKBOOK_MIME_TYPE } from '@/lib/documents/file-name';
 import { getPageSize, renderHtml } from '@/lib/documents/render-html';
 
 /** Exports are not encrypted, so only the latest is kept. The receiving app may still be reading that one. */
@@ -37,10 +37,21 @@ export function createDocuments(): Documents {
         dialogTitle: document.title,
       });
     },
+    async shareWorkbook(report, reportProgress) {
+      const { renderWorkbook } = await import('@/lib/reports/render-workbook');
+      const bytes = await renderWorkbook(report, reportProgress);
+      const file = prepareExportFile(buildFileName(report.fileTitle, 'xlsx'));
+      file.write(bytes);
+      await shareAsync(file.uri, {
+        mimeType: WORKBOOK_MIME_TYPE,
+        UTI: 'org.openxmlformats.spreadsheetml.sheet',
+        dialogTitle: report.title,
+      });
+    },
     async shareText(message) {
       await Share.share({ message });
       return 'shared';
     },
-    preloadWriters: async () => {},
+    preloadWriters: async () => void (await import('@/lib/reports/render-workbook')),
   };
 }

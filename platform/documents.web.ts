@@ -1,6 +1,9 @@
+import { proxy } from 'comlink';
+
 import type { Documents } from '@/lib/capabilities';
-import { buildFileName } from '@/lib/documents/file-name';
+import { buildFileName, WORKBOOK_MIME_TYPE } from '@/lib/documents/file-name';
 import { renderHtml } from '@/lib/documents/render-html';
+import type { ExcelWorkerApi } from '@/platform/workers/excel-worker';
 import type { PdfWorkerApi } from '@/platform/workers/pdf-worker';
 import { createWorkerClient } from '@/platform/workers/worker-client';
 
@@ -38,17 +41,26 @@ function printHtml(html: string): void {
 
 export function createDocuments(): Documents {
   const pdfWorker = createWorkerClient<PdfWorkerApi>('pdf-worker');
+  const excelWorker = createWorkerClient<ExcelWorkerApi>('excel-worker');
   return {
     printDocument: async (printDocument) => printHtml(renderHtml(printDocument)),
     async sharePdf(printDocument) {
       const blob = await pdfWorker.callWorker((api) => api.renderPdf(printDocument));
       await shareOrDownload(new File([blob], buildFileName(printDocument.title, 'pdf'), { type: blob.type }));
     },
+    async shareWorkbook(report, reportProgress) {
+      const bytes = await excelWorker.callWorker((api) => api.renderWorkbook(report, proxy(reportProgress)));
+      await shareOrDownload(
+        new File([bytes], buildFileName(report.fileTitle, 'xlsx'), { type: WORKBOOK_MIME_TYPE }),
+      );
+    },
     async shareText(text) {
       if (await openShareSheet({ text })) return 'shared';
       await navigator.clipboard.writeText(text);
       return 'copied';
     },
-    preloadWriters: () => pdfWorker.callWorker(async () => {}),
+    async preloadWriters() {
+      await Promise.all([pdfWorker, excelWorker].map((worker) => worker.callWorker(async () => {})));
+    },
   };
 }

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ScreenErrorBoundary } from '@/components/shell/screen-error-boundary';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { TEXT_VARIANTS } from '@/constants/typography';
+import { usePermission } from '@/hooks/use-permission';
 import { usePalette } from '@/providers/palette-provider';
 
 const TAB_BAR_HEIGHT = 58;
@@ -35,6 +36,9 @@ export default function TabsLayout(): ReactNode {
       <Tabs.Screen name="index" options={buildTabOptions(t('tabs.home'), 'home')} />
       <Tabs.Screen name="sales" options={buildTabOptions(t('tabs.sales'), 'cart')} />
       <Tabs.Screen name="stock" options={buildTabOptions(t('tabs.stock'), 'archive')} />
+      <Tabs.Protected guard={usePermission('view_reports')}>
+        <Tabs.Screen name="reports" options={buildTabOptions(t('tabs.reports'), 'chart-box')} />
+      </Tabs.Protected>
       <Tabs.Screen name="me" options={buildTabOptions(t('tabs.me'), 'account')} />
     </Tabs>
   );

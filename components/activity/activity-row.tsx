@@ -26,6 +26,9 @@ const PRESENTATIONS: Record<
   delivery_received: { icon: 'truck', hue: 'orange' },
   delivery_cancelled: { icon: 'undo', hue: 'red' },
   count_validated: { icon: 'clipboard-check', hue: 'green' },
+  expense_created: { icon: 'wallet', hue: 'orange' },
+  expense_changed: { icon: 'wallet', hue: 'yellow' },
+  expense_deleted: { icon: 'delete', hue: 'red' },
   vat_rate_changed: { icon: 'percent', hue: 'yellow', formatName: 'formatPercentage' },
 };
 

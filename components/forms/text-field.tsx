@@ -28,12 +28,15 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { value, setValue, error } = useFormField<string>(name);
-  const { errors, isSubmitting, submitCount } = useFormikContext();
+  const { errors, isSubmitting, submitCount, touched, setFieldTouched } = useFormikContext();
   const inputRef = useRef<TextInput>(null);
 
+  const focusIfFormUntouched = useEffectEvent(() => {
+    if (Object.keys(touched).length === 0) inputRef.current?.focus();
+  });
   useEffect(() => {
     if (!autoFocus) return;
-    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    const timer = setTimeout(() => focusIfFormUntouched(), AUTO_FOCUS_DELAY_MS);
     return () => clearTimeout(timer);
   }, [autoFocus]);
 
@@ -55,6 +58,7 @@ export function TextField({
         label={label}
         value={value}
         onChangeText={setValue}
+        onFocus={() => void setFieldTouched(name, true, false)}
         isInvalid={error !== undefined}
         {...inputProps}
       />

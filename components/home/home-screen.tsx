@@ -1,29 +1,44 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FiguresCard } from '@/components/home/figures-card';
 import { HomeFrame } from '@/components/home/home-frame';
 import { MainTiles } from '@/components/home/main-tiles';
+import { OwnSalesCard } from '@/components/home/own-sales-card';
 import { Shortcuts } from '@/components/home/shortcuts';
-import { TodayCard } from '@/components/home/today-card';
+import { StockGlance } from '@/components/home/stock-glance';
+import { RevenueChart } from '@/components/reports/revenue-chart';
+import { TopProducts } from '@/components/reports/top-products';
+import { HistoryNotice } from '@/components/sync/history-notice';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
+import { resolvePeriod, type Period } from '@/domain/periods';
+import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { useToday } from '@/hooks/use-today';
 import { hasAnyRecord } from '@/services/store/store-settings';
 import { getSyncProgress } from '@/services/sync/device-state';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const canViewReports = usePermission('view_reports');
+  const [period, setPeriod] = useState<Period>('today');
+  const range = resolvePeriod(period, useToday());
   const hasSales = useStoreQuery(hasAnyRecord, 'sale').data;
   const isHistoryComplete = useStoreQuery(getSyncProgress).data?.historyPct === 100;
   return (
     <HomeFrame>
-      <TodayCard />
+      {canViewReports ? <FiguresCard period={period} onChangePeriod={setPeriod} /> : <OwnSalesCard />}
       <MainTiles />
+      <HistoryNotice />
       {hasSales === false && isHistoryComplete && (
         <Card>
-          <EmptyState icon="cart" text={t('home.noSales')} />
+          <EmptyState icon="cart" text={t('home.noSales')} isCompact />
         </Card>
       )}
+      <StockGlance />
+      {canViewReports && hasSales && <RevenueChart range={range} />}
+      {canViewReports && hasSales && <TopProducts range={range} />}
       <Shortcuts />
     </HomeFrame>
   );

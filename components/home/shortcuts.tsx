@@ -13,6 +13,12 @@ import { useWorkspace } from '@/providers/store-provider';
 
 const SHORTCUTS: { labelKey: ParseKeys; icon: IconName; href: Href; permissions?: Permission[] }[] = [
   { labelKey: 'customers.title', icon: 'account-group', href: '/customers' },
+  {
+    labelKey: 'figures.expenses',
+    icon: 'wallet',
+    href: '/expenses',
+    permissions: ['manage_expenses', 'view_reports'],
+  },
   { labelKey: 'deliveries.title', icon: 'truck', href: '/deliveries', permissions: ['receive_delivery'] },
   { labelKey: 'counts.title', icon: 'clipboard-check', href: '/counts', permissions: ['stock_count'] },
   { labelKey: 'suppliers.title', icon: 'store', href: '/suppliers', permissions: ['receive_delivery'] },

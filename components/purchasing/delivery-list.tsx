@@ -13,7 +13,7 @@ import { listDeliveries } from '@/services/purchasing/deliveries';
 
 export function DeliveryList({ supplierId, header }: { supplierId?: string; header: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatDateTime } = useFormatter();
+  const { formatMoney, formatDay } = useFormatter();
   return (
     <PagedList
       query={usePagedQuery(listDeliveries, { supplierId })}
@@ -24,7 +24,7 @@ export function DeliveryList({ supplierId, header }: { supplierId?: string; head
           badge={{ icon: 'truck', hue: delivery.cancelledAt ? 'red' : 'orange' }}
           title={delivery.supplierName}
           detail={joinDetails([
-            formatDateTime(delivery.receivedAt),
+            formatDay(delivery.businessDay),
             t('common.lineCount', { count: delivery.lineCount }),
           ])}
           onPress={() => router.push(`/deliveries/${delivery.id}`)}

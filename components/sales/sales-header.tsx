@@ -10,7 +10,7 @@ import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
 import { useWorkspace } from '@/providers/store-provider';
-import { countSalesOnDay } from '@/services/sales/sales-figures';
+import { countSalesOnDay } from '@/services/reports/figures';
 import { countUnsyncedChanges } from '@/services/sync/outbox';
 
 export type SalesCounter = 'today' | 'unsynced';
@@ -24,6 +24,7 @@ export function SalesHeader({ selectedCounter, onToggleCounter }: SalesHeaderPro
   const { t } = useTranslation();
   const { formatInteger } = useFormatter();
   const canSell = usePermission('sell');
+  const canManageExpenses = usePermission('manage_expenses');
   const todayCount = useStoreQuery(countSalesOnDay, useToday()).data ?? 0;
   const { pendingCount = 0, errorCount = 0 } = useStoreQuery(countUnsyncedChanges).data ?? {};
   return (
@@ -51,6 +52,9 @@ export function SalesHeader({ selectedCounter, onToggleCounter }: SalesHeaderPro
       <Row canWrap>
         {canSell && <ActionTile hue="blue" icon="cart-plus" label={t('till.title')} href="/sales/create" />}
         <ActionTile hue="violet" icon="account-group" label={t('customers.title')} href="/customers" />
+        {canManageExpenses && (
+          <ActionTile hue="orange" icon="wallet" label={t('figures.expenses')} href="/expenses" />
+        )}
       </Row>
     </>
   );

@@ -23,11 +23,11 @@ export function ShareReceiptSheet({ title, blocks, onClose }: ShareReceiptSheetP
   const updateSettings = useSettingsUpdate();
   const shareText = useTextSharing();
   const pdfSharing = useAction(
-    () => documents.sharePdf({ title, blocks, rollWidthMm: 80 }),
+    () => documents.sharePdf({ title, blocks, paper: 80 }),
     t('receipt.shareFailed'),
   );
   const printing = useAction(
-    () => documents.printDocument({ title, blocks, rollWidthMm }),
+    () => documents.printDocument({ title, blocks, paper: rollWidthMm }),
     t('receipt.printFailed'),
   );
 

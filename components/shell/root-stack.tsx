@@ -35,6 +35,9 @@ export const STORE_ROUTES: Record<string, Permission[] | 'every_member'> = {
   'counts/[stockCountId]': 'every_member',
   alerts: 'every_member',
   activity: ['manage_team'],
+  'expenses/index': ['manage_expenses', 'view_reports'],
+  'expenses/create': ['manage_expenses'],
+  'expenses/[expenseId]': ['manage_expenses'],
   'settings/store': ['settings'],
   'settings/loyalty': ['settings'],
 };

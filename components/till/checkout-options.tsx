@@ -18,7 +18,8 @@ const SUMMARIZED_LINE_COUNT = 6;
 function PointsOption({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const balance = useStoreQuery(findCustomer, customerId).data?.points ?? 0;
+  const balance = useStoreQuery(findCustomer, customerId).data?.points;
+  if (balance === undefined) return null;
   return (
     <>
       <LinkRow
@@ -50,7 +51,7 @@ export function CheckoutOptions({ cart }: { cart: Cart }): ReactNode {
         title={cart.customerName ?? t('till.attachCustomer')}
         onPress={() => router.push('/sales/customer')}
       />
-      {cart.customerId !== null && <PointsOption customerId={cart.customerId} />}
+      {cart.customerId !== null && <PointsOption key={cart.customerId} customerId={cart.customerId} />}
       <LinkRow
         badge={{ icon: 'sale', hue: 'orange' }}
         title={t('till.cartDiscount')}

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 1,
   },
-  flexibleChip: { paddingHorizontal: SPACING.sm },
+  flexibleChip: { paddingHorizontal: 6 },
 });

@@ -9,13 +9,19 @@ import { Text } from '@/components/ui/text';
 import type { Hue } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 
-export type EmptyStateProps = { icon: IconName; text: string; hue?: Hue; action?: ButtonProps | false };
+export type EmptyStateProps = {
+  icon: IconName;
+  text: string;
+  hue?: Hue;
+  isCompact?: boolean;
+  action?: ButtonProps | false;
+};
 
-export function EmptyState({ icon, text, hue = 'blue', action }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, text, hue = 'blue', isCompact, action }: EmptyStateProps): ReactNode {
   return (
-    <Column gap="md" style={styles.container}>
+    <Column gap="md" style={isCompact ? styles.compact : styles.container}>
       <Badge icon={icon} hue={hue} size={56} />
-      <Text color="secondaryText" isCentered>
+      <Text color="secondaryText" isCentered={!isCompact}>
         {text}
       </Text>
       {action && <Button {...action} />}
@@ -24,5 +30,6 @@ export function EmptyState({ icon, text, hue = 'blue', action }: EmptyStateProps
 }
 
 const styles = StyleSheet.create({
+  compact: { flexDirection: 'row', alignItems: 'center' },
   container: { alignItems: 'center', padding: SPACING.lg },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Row } from '@/components/ui/layout';
 import { Amount, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Hue } from '@/constants/colors';
@@ -38,17 +39,19 @@ export function FigureTile({
   ];
   const content = (
     <>
-      <Text variant="hint" color="secondaryText">
-        {label}
-      </Text>
+      <Row gap="xs" style={styles.labels}>
+        <Text variant="hint" color="secondaryText">
+          {label}
+        </Text>
+        {note ? (
+          <Text variant="pill" color={hue}>
+            {note}
+          </Text>
+        ) : null}
+      </Row>
       <Amount variant={width === 'full' ? 'display' : 'heading'} color={hue}>
         {value}
       </Amount>
-      {note ? (
-        <Text variant="pill" color="secondaryText">
-          {note}
-        </Text>
-      ) : null}
     </>
   );
   const accessibleName = `${label} ${value}`;
@@ -79,10 +82,11 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     borderRadius: RADIUS.tile,
     borderWidth: 1,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
   },
+  labels: { justifyContent: 'space-between' },
   half: { minWidth: '48%' },
   full: { minWidth: '100%' },
-  selected: { borderWidth: 2, paddingHorizontal: SPACING.md - 1, paddingVertical: SPACING.sm - 1 },
+  selected: { borderWidth: 2, paddingHorizontal: 9, paddingVertical: SPACING.sm - 1 },
 });

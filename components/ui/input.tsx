@@ -37,7 +37,7 @@ export type InputProps = TextInputProps & {
   ref?: Ref<TextInput>;
 };
 
-export function Input({ label, isInvalid, leading, trailing, ...props }: InputProps): ReactNode {
+export function Input({ label, isInvalid, leading, trailing, onFocus, ...props }: InputProps): ReactNode {
   const palette = usePalette();
   const [focusState, setFocusState] = useState<'idle' | 'focused'>('idle');
   return (
@@ -49,7 +49,10 @@ export function Input({ label, isInvalid, leading, trailing, ...props }: InputPr
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={palette.secondaryText}
         cursorColor={palette.action}
-        onFocus={() => setFocusState('focused')}
+        onFocus={(event) => {
+          setFocusState('focused');
+          onFocus?.(event);
+        }}
         onBlur={() => setFocusState('idle')}
         {...props}
         style={[styles.input, props.multiline && styles.multiline, { color: palette.text }, props.style]}

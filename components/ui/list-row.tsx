@@ -49,7 +49,7 @@ export function ListRow({
           <RowContent {...content} />
         </Touchable>
       ) : (
-        <View style={[styles.row, styles.listRow]}>
+        <View accessible role="group" style={[styles.row, styles.listRow]}>
           <RowContent {...content} />
         </View>
       )}

@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { navigateBack } from '@/hooks/navigation';
 import { useAction } from '@/hooks/use-action';
-import { useConfirmation } from '@/providers/confirmation-provider';
+import { useDeletion } from '@/hooks/use-deletion';
 
 type RecordActionsProps = {
   record: { name: string; archived: boolean };
@@ -29,23 +28,12 @@ export function RecordActions({
   onRestore,
 }: RecordActionsProps): ReactNode {
   const { t } = useTranslation();
-  const askConfirmation = useConfirmation();
   const restoration = useAction(onRestore);
-  const deletion = useAction(async () => {
-    await onDelete();
-    navigateBack();
-  });
-
-  function confirmDeletion(): void {
-    askConfirmation({
-      title: t('common.deleteTitle', { name: record.name }),
-      message: deletionMessage,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: deletion.run,
-    });
-  }
-
+  const confirmDeletion = useDeletion(
+    t('common.deleteTitle', { name: record.name }),
+    deletionMessage,
+    onDelete,
+  );
   return (
     <Row>
       {canDelete && record.archived && (

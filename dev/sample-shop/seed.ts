@@ -1,12 +1,8 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-
 import { eq } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
 
 import { startLocalServer } from '@/dev/local-server';
-import { createNodeCapabilities } from '@/dev/node/capabilities';
+import { openTemporaryDevice } from '@/dev/node/temporary-device';
 import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
 import { createCatalogue, sellRandomCart } from '@/dev/sample-shop/trade';
 import { runWeeklyTasks } from '@/dev/sample-shop/weekly-tasks';
@@ -18,7 +14,7 @@ import { users } from '@/server/database/schema/accounts';
 import { createStore, requestSignUp, verifyCode } from '@/services/account/sign-in';
 import { signOutOfStore } from '@/services/account/sign-out';
 import type { DeviceContext, StoreContext } from '@/services/context';
-import { closeDevice, openDevice, openStore } from '@/services/device';
+import { openStore } from '@/services/device';
 import { voidSale } from '@/services/sales/void-sale';
 import { updateStore } from '@/services/store/store-settings';
 import { syncOnce } from '@/services/sync/sync-once';
@@ -61,7 +57,7 @@ async function recordTrade(
       if (random.drawBoolean(0.01))
         await voidSale(context, { saleId, reason: 'Erreur de saisie', backdatedProductIds: [] });
     }
-    if ((dayMs - firstDayMs) % (7 * DAY_MS) === 4 * DAY_MS) await runWeeklyTasks(context, catalogue, random);
+    if ((dayMs - firstDayMs) % (7 * DAY_MS) === 5 * DAY_MS) await runWeeklyTasks(context, catalogue, random);
     await syncOnce(context);
   }
 }
@@ -80,18 +76,12 @@ export async function seedSampleShop(databaseUrl: string, dayCount = 60): Promis
   const clock = { getTimeMs: () => currentTimeMs };
   const inbox = await startInbox();
   const server = await startLocalServer({ databaseUrl, inbox, clock });
-  const directory = await mkdtemp(join(tmpdir(), 'bitiki-sample-'));
-  const device = await openDevice({
-    ...createNodeCapabilities(directory, server.url),
-    clock,
-    deviceName: 'Caisse',
-  });
+  const device = await openTemporaryDevice(server.url, { clock, deviceName: 'Caisse' });
   try {
     const context = await openSampleStore(device, inbox);
     await recordTrade(context, firstDayMs, (timeMs) => (currentTimeMs = timeMs));
     await signOutOfStore(context);
   } finally {
-    await closeDevice(device);
-    await Promise.all([server.close(), inbox.close(), rm(directory, { recursive: true })]);
+    await Promise.all([device.dispose(), server.close(), inbox.close()]);
   }
 }

@@ -4,10 +4,12 @@ import { indexById } from '@/domain/collections';
 import { ONE_UNIT } from '@/domain/quantity';
 import { ALL_ROWS } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
+import { createExpense } from '@/services/expenses/expenses';
 import { listProducts } from '@/services/products/product-queries';
 import { receiveDelivery } from '@/services/purchasing/deliveries';
 import { validateCount } from '@/services/stock/counts';
 import { saveDraftLines } from '@/services/stock/draft-lines';
+import { getToday } from '@/services/store/store-time';
 
 async function restockShelves(
   context: StoreContext,
@@ -42,6 +44,14 @@ async function countOneCategory(
   await validateCount(context, category);
 }
 
+async function payBills(context: StoreContext, random: SeededRandom): Promise<void> {
+  const date = await getToday(context);
+  for (const category of ['Transport', random.drawItem(['Loyer', 'Électricité', 'Salaires'])]) {
+    const amount = random.drawInteger(2, category === 'Transport' ? 6 : 40) * 500;
+    await createExpense(context, { category, amount, date, note: null });
+  }
+}
+
 export async function runWeeklyTasks(
   context: StoreContext,
   catalogue: Catalogue,
@@ -49,4 +59,5 @@ export async function runWeeklyTasks(
 ): Promise<void> {
   await restockShelves(context, catalogue, random);
   await countOneCategory(context, catalogue, random);
+  await payBills(context, random);
 }

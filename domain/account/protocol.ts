@@ -70,6 +70,8 @@ export const registerDeviceRequestSchema = z.object({
   name: nameSchema,
   /** From the `PushGateway`. Null removes the token, and leaving it out keeps it. */
   pushToken: noteSchema.nullable().optional(),
+  /** Sent only while the device has nothing to push. `retired` means that it is signing out. */
+  state: z.enum(['synced', 'retired']).optional(),
 });
 
 export const deviceRegistrationSchema = z.object({ deviceId: idSchema, receiptPrefix: z.string() });

@@ -13,6 +13,9 @@ export const ACTIVITY_ACTIONS = [
   'delivery_received',
   'delivery_cancelled',
   'count_validated',
+  'expense_created',
+  'expense_changed',
+  'expense_deleted',
   'vat_rate_changed',
 ] as const;
 

@@ -7,6 +7,7 @@ import {
   updateCustomerChange,
 } from '@/domain/records/customer';
 import { cancelDeliveryChange, receiveDeliveryChange } from '@/domain/records/delivery';
+import { createExpenseChange, deleteExpenseChange, updateExpenseChange } from '@/domain/records/expense';
 import { createProductChange, deleteProductChange, updateProductChange } from '@/domain/records/product';
 import { createProductCostChange } from '@/domain/records/product-cost';
 import { createSaleChange } from '@/domain/records/sale';
@@ -15,6 +16,7 @@ import { createStockAdjustmentChange } from '@/domain/records/stock-adjustment';
 import { validateCountChange } from '@/domain/records/stock-count';
 import { updateStoreChange } from '@/domain/records/store';
 import { createSupplierChange, deleteSupplierChange, updateSupplierChange } from '@/domain/records/supplier';
+import { retireTillChange } from '@/domain/records/till';
 
 export const CHANGE_DEFINITIONS = {
   update_store: updateStoreChange,
@@ -35,6 +37,10 @@ export const CHANGE_DEFINITIONS = {
   receive_delivery: receiveDeliveryChange,
   cancel_delivery: cancelDeliveryChange,
   validate_count: validateCountChange,
+  create_expense: createExpenseChange,
+  update_expense: updateExpenseChange,
+  delete_expense: deleteExpenseChange,
+  retire_till: retireTillChange,
 };
 
 export type ChangeKind = keyof typeof CHANGE_DEFINITIONS;

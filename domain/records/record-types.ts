@@ -6,6 +6,7 @@ import {
   deliveryCancellationRecord,
   type DeliveryCancellation,
 } from '@/domain/records/delivery';
+import { expenseRecord, type Expense } from '@/domain/records/expense';
 import {
   movementMirrorRecord,
   type MovementMirror,
@@ -22,6 +23,7 @@ import { stockCountRecord, type StockCount } from '@/domain/records/stock-count'
 import { storeRecord, type Store } from '@/domain/records/store';
 import { supplierRecord, type Supplier } from '@/domain/records/supplier';
 import { memberRecord, roleRecord, type Member, type Role } from '@/domain/records/team';
+import { tillRecord, type Till } from '@/domain/records/till';
 import { combineEffects, type Effects } from '@/domain/sync/effects';
 import type { EditableRecord, RecordDefinition } from '@/domain/sync/record';
 
@@ -43,6 +45,8 @@ export type RecordMap = {
   costMirror: CostMirror;
   stockCount: StockCount;
   stockAlert: StockAlert;
+  expense: Expense;
+  till: Till;
   activity: ActivityEntry;
 };
 
@@ -70,6 +74,8 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
   costMirror: costMirrorRecord,
   stockCount: stockCountRecord,
   stockAlert: stockAlertRecord,
+  expense: expenseRecord,
+  till: tillRecord,
   activity: activityRecord,
 };
 

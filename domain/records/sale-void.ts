@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
 import { createActivity } from '@/domain/records/activity';
-import { deriveSaleEffects, type Sale } from '@/domain/records/sale';
+import type { Sale } from '@/domain/records/sale';
+import { deriveSaleEffects } from '@/domain/records/sale-effects';
 import { idSchema, noteSchema } from '@/domain/schemas';
 import { defineCreate, requireRecord } from '@/domain/sync/change-definition';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
@@ -20,7 +21,15 @@ export type SaleVoid = BaseRecord & {
 
 export const saleVoidRecord: RecordDefinition<SaleVoid> = {
   group: 'history',
-  deriveEffects: (saleVoid) => reverseEffects(deriveSaleEffects(saleVoid.sale), saleVoid),
+  deriveEffects(saleVoid) {
+    const { businessDay, createdBy: dimension, total } = saleVoid.sale;
+    const effects = reverseEffects(deriveSaleEffects(saleVoid.sale), saleVoid);
+    effects.dailyTotals.push(
+      { businessDay, metric: 'void_count', dimension, amount: 1 },
+      { businessDay, metric: 'void_total', dimension, amount: total },
+    );
+    return effects;
+  },
 };
 
 export const voidSaleChange = defineCreate({

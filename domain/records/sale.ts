@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
 import { loyaltyRulesSchema } from '@/domain/loyalty';
-import { sumValues } from '@/domain/money';
-import { allocateToLines, computeLineGross, computeSaleTotals, findTermsProblem } from '@/domain/sale-totals';
+import { deriveSaleEffects } from '@/domain/records/sale-effects';
+import { computeSaleTotals, findTermsProblem } from '@/domain/sale-totals';
 import {
   businessDaySchema,
   codeSchema,
@@ -14,14 +14,7 @@ import {
   positiveQuantitySchema,
   vatRateSchema,
 } from '@/domain/schemas';
-import type { LedgerEntry } from '@/domain/sync/balances';
 import { defineCreate } from '@/domain/sync/change-definition';
-import {
-  sumQuantitiesByProduct,
-  type DailyTotal,
-  type Effects,
-  type ProductTotal,
-} from '@/domain/sync/effects';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import { getBusinessDay } from '@/domain/time';
@@ -88,55 +81,6 @@ export function hasConsistentTotals(sale: SaleFields): boolean {
     sale.change === sale.tendered - sale.total &&
     (sale.paymentMethod === 'cash' || sale.change === 0)
   );
-}
-
-function listCustomerEntries(sale: Sale): LedgerEntry[] {
-  if (sale.customerId === null) return [];
-  const entry = { subjectId: sale.customerId, at: sale.createdAt, counted: null };
-  return [
-    { ...entry, ledger: 'points', delta: sale.pointsEarned - sale.pointsRedeemed },
-    { ...entry, ledger: 'spent', delta: sale.total },
-  ];
-}
-
-function listDailyTotals(sale: Sale): DailyTotal[] {
-  const { businessDay, createdBy } = sale;
-  const lineAndCartDiscounts = sumValues(sale.lines.map(computeLineGross)) - sale.total;
-  return [
-    { businessDay, metric: 'sale_count', dimension: createdBy, amount: 1 },
-    { businessDay, metric: 'revenue', dimension: createdBy, amount: sale.total },
-    { businessDay, metric: 'discount', dimension: createdBy, amount: lineAndCartDiscounts },
-    { businessDay, metric: 'vat', dimension: String(sale.vatRatePct), amount: sale.vatTotal },
-    { businessDay, metric: 'payment', dimension: sale.paymentMethod, amount: sale.total },
-  ];
-}
-
-function listProductTotals(sale: Sale): ProductTotal[] {
-  const { lineTotals, lineVats } = allocateToLines(sale.lines, sale.discountTotal, sale.vatRatePct);
-  return sale.lines.map((line, index) => ({
-    businessDay: sale.businessDay,
-    productId: line.productId,
-    lineCount: 1,
-    qty: line.qty,
-    revenue: lineTotals[index] ?? 0,
-    vat: lineVats[index] ?? 0,
-  }));
-}
-
-export function deriveSaleEffects(sale: Sale): Partial<Effects> {
-  return {
-    movements: sumQuantitiesByProduct(sale.lines).map(([productId, qty]) => ({
-      productId,
-      at: sale.createdAt,
-      refId: sale.id,
-      reason: 'sale',
-      delta: -qty,
-      counted: null,
-    })),
-    customerEntries: listCustomerEntries(sale),
-    dailyTotals: listDailyTotals(sale),
-    productTotals: listProductTotals(sale),
-  };
 }
 
 export const saleRecord: RecordDefinition<Sale> = { group: 'history', deriveEffects: deriveSaleEffects };

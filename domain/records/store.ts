@@ -44,7 +44,7 @@ export type Store = EditableRecord & StoreFields;
 export const DEFAULT_LOW_STOCK = 5;
 
 /** The store's currency is fixed once it has a record of one of these types. */
-export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale', 'delivery'];
+export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale', 'delivery', 'expense'];
 
 export function assertStoreCurrency(currency: CurrencyCode, store: Store): void {
   if (currency !== store.currency) {

@@ -32,17 +32,33 @@ export type CostEntry = {
 /**
  * | Metric | Dimension |
  * |---|---|
- * | `sale_count`, `revenue`, `discount` | the cashier's user id |
- * | `vat` | the VAT rate |
+ * | `sale_count`, `revenue`, `discount`, `void_count`, `void_total` | the user id of the sale's cashier |
+ * | `vat`, `taxed_revenue` | the VAT rate, which is 0 for exempt lines |
  * | `payment` | the payment method |
+ * | `expense` | the category |
+ * | `cost`, `cost_fraction` | none |
  */
-export type DailyMetric = 'sale_count' | 'revenue' | 'discount' | 'vat' | 'payment';
+export type DailyMetric =
+  | 'sale_count'
+  | 'revenue'
+  | 'discount'
+  | 'void_count'
+  | 'void_total'
+  | 'vat'
+  | 'taxed_revenue'
+  | 'payment'
+  | 'expense'
+  | 'cost'
+  | 'cost_fraction';
 
 export type DailyTotal = { businessDay: BusinessDay; metric: DailyMetric; dimension: string; amount: number };
 
 export type ProductTotal = {
   businessDay: BusinessDay;
   productId: string;
+  /** The time of the sale, which decides the line's cost. */
+  at: Timestamp;
+  currency: CurrencyCode;
   lineCount: number;
   qty: Quantity;
   revenue: Money;

@@ -34,15 +34,24 @@ export function insertMissingRows(database: Database, table: SQLiteTable, rows: 
   return insertRows(database, table, rows, 'DO NOTHING');
 }
 
-/** Adds the `summedColumns` of each row to the stored row that has the same key. */
-export function accumulateRows(
+/** Adds each row's other columns to the stored row that has the same `keyNames`. */
+export function accumulateRows<Table extends SQLiteTable>(
   database: Database,
-  table: SQLiteTable,
-  rows: object[],
-  summedColumns: Column[],
+  table: Table,
+  rows: Table['$inferSelect'][],
+  keyNames: (keyof Table['$inferSelect'] & string)[],
 ): Promise<void> {
-  const assignments = summedColumns.map(({ name }) => `"${name}" = "${name}" + excluded."${name}"`);
-  return insertRows(database, table, rows, `DO UPDATE SET ${assignments.join(', ')}`);
+  const summedNames = Object.keys(getTableColumns(table)).filter((name) => !keyNames.includes(name));
+  // Summing here first spares SQLite one update for each line of a pulled page.
+  const sums = new Map<string, Record<string, unknown>>();
+  for (const row of rows as Record<string, unknown>[]) {
+    const key = keyNames.map((name) => row[name]).join('\n');
+    const sum = sums.get(key) ?? Object.fromEntries(keyNames.map((name) => [name, row[name]]));
+    for (const name of summedNames) sum[name] = Number(sum[name] ?? 0) + Number(row[name]);
+    sums.set(key, sum);
+  }
+  const assignments = summedNames.map((name) => `"${name}" = "${name}" + excluded."${name}"`);
+  return insertRows(database, table, [...sums.values()], `DO UPDATE SET ${assignments.join(', ')}`);
 }
 
 /** Deletes the stored rows that equal one of `rows` in every one of `keyColumns`. */

@@ -42,10 +42,13 @@ export function createDatabase(driver: SqlDriver): Database {
       executeStatement,
       runTransaction,
       observeReads: (onRead) =>
-        createView((sql, parameters) => {
-          for (const [, tableName = ''] of sql.matchAll(READ_TABLES)) onRead(tableName);
-          return executeStatement(sql, parameters);
-        }, runTransaction),
+        createView(
+          (sql, parameters) => {
+            for (const [, tableName = ''] of sql.matchAll(READ_TABLES)) onRead(tableName);
+            return executeStatement(sql, parameters);
+          },
+          (task) => runTransaction((transaction) => task(transaction.observeReads(onRead))),
+        ),
       addWriteListener: writeEvents.addListener,
       reportExternalWrite: () => writeEvents.emit('all'),
       close: () => enqueue(driver.close),

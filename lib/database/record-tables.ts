@@ -7,6 +7,7 @@ import { foldText } from '@/domain/text';
 import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { stockAlerts } from '@/lib/database/schema/alerts';
+import { expenses } from '@/lib/database/schema/expenses';
 import {
   suppliers,
   deliveries,
@@ -16,7 +17,7 @@ import {
 } from '@/lib/database/schema/purchasing';
 import { customers, sales, saleVoids, setAsideSales } from '@/lib/database/schema/sales';
 import { stockCounts, productCosts, products, stockAdjustments } from '@/lib/database/schema/stock';
-import { activityEntries, members, roles, stores } from '@/lib/database/schema/store';
+import { tills, activityEntries, members, roles, stores } from '@/lib/database/schema/store';
 import { buildSearchText } from '@/lib/database/search';
 
 const DERIVED_COLUMNS = ['foldedName', 'searchText', 'receiptCounter'] as const;
@@ -59,6 +60,8 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   costMirror: { table: costMirrors },
   stockCount: { table: stockCounts },
   stockAlert: { table: stockAlerts },
+  expense: { table: expenses },
+  till: { table: tills },
   activity: { table: activityEntries },
 };
 

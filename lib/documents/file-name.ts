@@ -7,3 +7,5 @@ export function buildFileName(title: string, extension: string): string {
   const words = foldText(title).match(/[a-z0-9]+/g) ?? ['bitiki'];
   return `${words.join('-').slice(0, MAX_BASE_NAME_LENGTH)}.${extension}`;
 }
+
+export const WORKBOOK_MIME_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

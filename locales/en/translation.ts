@@ -8,11 +8,13 @@ import currencies from '@/locales/en/currencies.json';
 import customers from '@/locales/en/customers.json';
 import deliveries from '@/locales/en/deliveries.json';
 import errors from '@/locales/en/errors.json';
+import expenses from '@/locales/en/expenses.json';
 import figures from '@/locales/en/figures.json';
 import home from '@/locales/en/home.json';
 import periods from '@/locales/en/periods.json';
 import products from '@/locales/en/products.json';
 import receipt from '@/locales/en/receipt.json';
+import reports from '@/locales/en/reports.json';
 import sales from '@/locales/en/sales.json';
 import scanner from '@/locales/en/scanner.json';
 import settings from '@/locales/en/settings.json';
@@ -35,11 +37,13 @@ export const en = {
   customers,
   deliveries,
   errors,
+  expenses,
   figures,
   home,
   periods,
   products,
   receipt,
+  reports,
   sales,
   scanner,
   settings,

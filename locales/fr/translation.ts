@@ -9,11 +9,13 @@ import currencies from '@/locales/fr/currencies.json';
 import customers from '@/locales/fr/customers.json';
 import deliveries from '@/locales/fr/deliveries.json';
 import errors from '@/locales/fr/errors.json';
+import expenses from '@/locales/fr/expenses.json';
 import figures from '@/locales/fr/figures.json';
 import home from '@/locales/fr/home.json';
 import periods from '@/locales/fr/periods.json';
 import products from '@/locales/fr/products.json';
 import receipt from '@/locales/fr/receipt.json';
+import reports from '@/locales/fr/reports.json';
 import sales from '@/locales/fr/sales.json';
 import scanner from '@/locales/fr/scanner.json';
 import settings from '@/locales/fr/settings.json';
@@ -36,11 +38,13 @@ export const fr: typeof en = {
   customers,
   deliveries,
   errors,
+  expenses,
   figures,
   home,
   periods,
   products,
   receipt,
+  reports,
   sales,
   scanner,
   settings,

@@ -4,11 +4,14 @@ import { expose } from 'comlink';
 import pdfMake from 'pdfmake/build/pdfmake';
 import type { Content } from 'pdfmake/interfaces';
 
+import { PALETTES } from '@/constants/colors';
 import {
   convertMmToPoints,
   FONT_SIZES_PT,
   isBold,
-  ROLL_MARGIN_MM,
+  getMarginPoints,
+  A4_SIZE_PT,
+  type TableBlock,
   type DocumentBlock,
   type PrintDocument,
 } from '@/lib/documents/print-document';
@@ -17,7 +20,49 @@ import {
 pdfMake.addVirtualFileSystem({ 'regular.ttf': regularFont, 'bold.ttf': boldFont });
 pdfMake.setFonts({ Inter: { normal: 'regular.ttf', bold: 'bold.ttf' } });
 
-function renderBlock(block: DocumentBlock, textWidth: number): Content {
+/** pdfmake widens a column to its longest word, even past the page, so longer words are given break points. */
+const LONG_WORD_PART = /\S{18}(?=\S)/gu;
+
+function renderTable({ title, columns, rows, totals }: TableBlock): Content {
+  const renderRow = (cells: string[], isHeader = false): Content[] =>
+    cells.map((text, index) => ({
+      text: columns[index]?.canWrap ? text.replace(LONG_WORD_PART, '$&\u200b') : text,
+      ...(columns[index]?.isNumeric && { alignment: 'right' }),
+      ...(isHeader ? { bold: true, fillColor: PALETTES.light.inset } : { noWrap: !columns[index]?.canWrap }),
+    }));
+  const body = [
+    renderRow(
+      columns.map((column) => column.label),
+      true,
+    ),
+    ...rows.map((row) => renderRow(row)),
+  ];
+  if (totals) body.push(renderRow(totals, true));
+  const hasTextColumn = columns.some((column) => column.canWrap);
+  const widths = columns.map((column) => (column.canWrap || !hasTextColumn ? '*' : 'auto'));
+  const titleRow = [
+    {
+      text: title,
+      colSpan: columns.length,
+      bold: true,
+      fontSize: FONT_SIZES_PT.strong,
+      margin: [-4, 12, 0, 0],
+    } as Content,
+    ...columns.slice(1).map(() => ''),
+  ];
+  return {
+    fontSize: FONT_SIZES_PT.small,
+    table: { headerRows: 2, widths, body: [titleRow, ...body] },
+    layout: {
+      vLineWidth: () => 0,
+      hLineWidth: (index) => (index > 1 ? 0.5 : 0),
+      hLineColor: PALETTES.light.outline,
+    },
+  };
+}
+
+function renderBlock(block: DocumentBlock | TableBlock, textWidth: number): Content {
+  if (block.type === 'table') return renderTable(block);
   if (block.type === 'rule') {
     const line = {
       type: 'line',
@@ -42,15 +87,24 @@ function renderBlock(block: DocumentBlock, textWidth: number): Content {
 
 const api = {
   renderPdf(document: PrintDocument): Promise<Blob> {
-    const width = convertMmToPoints(document.rollWidthMm);
-    const margin = convertMmToPoints(ROLL_MARGIN_MM);
+    const { paper } = document;
+    const pageSize =
+      paper === 'a4' ? A4_SIZE_PT : { width: convertMmToPoints(paper), height: 'auto' as const };
+    const margin = getMarginPoints(paper);
+    const renderFooter = (pageNumber: number, pageCount: number): Content => ({
+      text: `${pageNumber} / ${pageCount}`,
+      alignment: 'center',
+      fontSize: FONT_SIZES_PT.small,
+      margin: [0, 12],
+    });
     return pdfMake
       .createPdf({
         info: { title: document.title, creator: 'Bitiki' },
-        pageSize: { width, height: 'auto' },
+        pageSize,
+        footer: paper === 'a4' ? renderFooter : undefined,
         pageMargins: margin,
         defaultStyle: { font: 'Inter', lineHeight: 1.1 },
-        content: document.blocks.map((block) => renderBlock(block, width - 2 * margin)),
+        content: document.blocks.map((block) => renderBlock(block, pageSize.width - 2 * margin)),
       })
       .getBlob();
   },

@@ -3,7 +3,7 @@ import { authenticateRequest } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
 import type { App } from '@/server/http/app-type';
 import { createStore } from '@/server/stores/create-store';
-import { registerDevice } from '@/server/stores/devices';
+import { registerDevice } from '@/server/stores/tills';
 
 export function registerStoreRoutes(app: App, context: ServerContext): void {
   app.post('/stores', { schema: { body: createStoreRequestSchema } }, async (request) => {

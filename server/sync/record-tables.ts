@@ -5,6 +5,7 @@ import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
 import { writeRows } from '@/server/database/bulk-write';
 import type { Queryable } from '@/server/database/connection';
+import { expenses } from '@/server/database/schema/expenses';
 import {
   suppliers,
   deliveries,
@@ -20,7 +21,7 @@ import {
   products,
   stockAdjustments,
 } from '@/server/database/schema/stock';
-import { activityEntries, members, roles, stores } from '@/server/database/schema/stores';
+import { tills, activityEntries, members, roles, stores } from '@/server/database/schema/stores';
 
 type RecordTable<StoredRecord> = {
   table: PgTable &
@@ -49,6 +50,8 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   costMirror: { table: costMirrors },
   stockCount: { table: stockCounts },
   stockAlert: { table: stockAlerts },
+  expense: { table: expenses },
+  till: { table: tills },
   activity: { table: activityEntries },
 };
 

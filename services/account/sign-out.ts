@@ -6,6 +6,8 @@ import { getStoreDatabase } from '@/services/device';
 import { getDeviceSettings, updateDeviceSettings, type SignInNotice } from '@/services/device-settings';
 import { countUnsyncedChanges } from '@/services/sync/outbox';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
+import { registerDevice } from '@/services/sync/sync-api';
+import { hasPendingChanges } from '@/services/sync/till-report';
 
 const SIGN_OUT_TIMEOUT_MS = 5000;
 
@@ -26,12 +28,18 @@ export async function signOut(
   await updateDeviceSettings(device, { activeUser: null, signInNotice: notice });
 }
 
+async function flushOutbox(context: StoreContext): Promise<void> {
+  await pushOutbox(context, createPushLimit());
+  if (!(await hasPendingChanges(context)))
+    await registerDevice(context, context.userId, { state: 'retired' });
+}
+
 /** Pushes the outbox first if it can. What it cannot push stays in the store's database for the next sign-in. */
 export async function signOutOfStore(
   context: StoreContext,
   notice: SignInNotice | null = null,
 ): Promise<void> {
-  await pushOutbox(context, createPushLimit()).catch(() => undefined);
+  await flushOutbox(context).catch(() => undefined);
   await signOut(context, context.userId, notice);
 }
 

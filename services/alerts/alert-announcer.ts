@@ -40,7 +40,7 @@ export function startAlertAnnouncer(context: StoreContext, outlets: AlertOutlets
   /** Runs after a pull, when the server is known to be reachable. */
   async function updatePushToken(): Promise<void> {
     const token = (await pushGateway?.register(context.userId)) ?? null;
-    if (token !== registeredToken) await registerDevice(context, context.userId, token);
+    if (token !== registeredToken) await registerDevice(context, context.userId, { pushToken: token });
     registeredToken = token;
   }
 

@@ -5,7 +5,7 @@ import type { Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import type { ProductFields } from '@/domain/records/product';
 import type { StockAdjustmentFields } from '@/domain/records/stock-adjustment';
-import { foldText } from '@/domain/text';
+import { findSpelling, foldText } from '@/domain/text';
 import { products } from '@/lib/database/schema/stock';
 import { FieldError } from '@/lib/field-error';
 import { generateId } from '@/lib/random';
@@ -49,10 +49,8 @@ async function assertUnique(
   }
 }
 
-/** Uses the spelling already in use, so that "boissons" joins "Boissons". */
 async function resolveCategory(context: StoreContext, category: string): Promise<string> {
-  const categories = await listValuesInUse(context, 'category');
-  return categories.find((candidate) => foldText(candidate) === foldText(category)) ?? category;
+  return findSpelling(category, await listValuesInUse(context, 'category'));
 }
 
 function buildCostDrafts(productId: string, costPrice: Money | null, currency: CurrencyCode): ChangeDraft[] {

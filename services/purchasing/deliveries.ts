@@ -17,7 +17,10 @@ import { issueTimestamp } from '@/services/store/store-time';
 import { assertMayRead, getStore } from '@/services/store/workspace';
 
 /** A whole delivery. `id` is the id of its first part. */
-export type DeliverySummary = Pick<Delivery, 'id' | 'supplierId' | 'supplierName' | 'receivedAt'> & {
+export type DeliverySummary = Pick<
+  Delivery,
+  'id' | 'supplierId' | 'supplierName' | 'receivedAt' | 'businessDay'
+> & {
   total: Money;
   lineCount: number;
   authorName: string;
@@ -40,13 +43,14 @@ async function selectSummaries(
   page: Page,
 ): Promise<DeliverySummary[]> {
   await assertMayRead(context, 'purchasing');
-  const { id, supplierId, supplierName, receivedAt } = deliveries;
+  const { id, supplierId, supplierName, receivedAt, businessDay } = deliveries;
   return context.database.orm
     .select({
       id,
       supplierId,
       supplierName,
       receivedAt,
+      businessDay,
       total: sumOverParts(sql`part.total`),
       lineCount: sumOverParts(sql`json_array_length(part.lines)`),
       authorName: selectMemberName(deliveries.createdBy),

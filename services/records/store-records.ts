@@ -4,22 +4,13 @@ import {
   type RecordMap,
   type RecordType,
 } from '@/domain/records/record-types';
-import { negateEffects, type Effects } from '@/domain/sync/effects';
-import { accumulateRows, deleteRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import { negateEffects } from '@/domain/sync/effects';
+import { deleteRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/lib/database/record-tables';
-import { dailyTotals, getDayPeriod, getMonthPeriod, productTotals } from '@/lib/database/schema/sales';
 import { costEntries, stockMovements } from '@/lib/database/schema/stock';
-
-async function addTotals(database: Database, effects: Effects): Promise<void> {
-  await accumulateRows(database, dailyTotals, effects.dailyTotals, [dailyTotals.amount]);
-  const periodRows = effects.productTotals.flatMap(({ businessDay, ...total }) => [
-    { ...total, period: getDayPeriod(businessDay) },
-    { ...total, period: getMonthPeriod(businessDay) },
-  ]);
-  const { lineCount, qty, revenue, vat } = productTotals;
-  await accumulateRows(database, productTotals, periodRows, [lineCount, qty, revenue, vat]);
-}
+import { revalueSales } from '@/services/records/cost-revaluation';
+import { addTotals } from '@/services/records/totals';
 
 async function removeStoredEffects(database: Database, type: RecordType, ids: string[]): Promise<void> {
   if (!RECORD_DEFINITIONS[type].deriveEffects) return;
@@ -27,12 +18,10 @@ async function removeStoredEffects(database: Database, type: RecordType, ids: st
   await addTotals(database, negateEffects(effects));
   const { productId, at, refId, reason } = stockMovements;
   await deleteRows(database, stockMovements, effects.movements, [productId, at, refId, reason]);
-  await deleteRows(database, costEntries, effects.costs, [
-    costEntries.productId,
-    costEntries.at,
-    costEntries.refId,
-    costEntries.isReversal,
-  ]);
+  const costKey = [costEntries.productId, costEntries.at, costEntries.refId, costEntries.isReversal];
+  await revalueSales(database, effects.costs, () =>
+    deleteRows(database, costEntries, effects.costs, costKey),
+  );
 }
 
 /** Stores records, made here or pulled: takes back the stored versions' effects and adds the new ones'. */
@@ -49,7 +38,7 @@ export async function storeRecords<Type extends RecordType>(
   await upsertRecords(database, type, records);
   const effects = deriveEffects(type, records);
   await upsertRows(database, stockMovements, effects.movements);
-  await upsertRows(database, costEntries, effects.costs);
+  await revalueSales(database, effects.costs, () => upsertRows(database, costEntries, effects.costs));
   await addTotals(database, effects);
 }
 

@@ -1,16 +1,9 @@
-import {
-  buildSaleTerms,
-  computeTender,
-  findCartProblem,
-  type Cart,
-  type CartDraft,
-  type Payment,
-} from '@/domain/cart';
+import { buildSaleFields, findCartProblem, type Cart, type CartDraft, type Payment } from '@/domain/cart';
 import { formatReceiptNumber } from '@/domain/receipt-number';
 import type { Store } from '@/domain/records/store';
-import { canRedeemPoints, computeSaleTotals } from '@/domain/sale-totals';
+import { canRedeemPoints } from '@/domain/sale-totals';
 import { getCorrectedTimeMs } from '@/domain/sync/device-clock';
-import { formatTimestamp, getBusinessDay } from '@/domain/time';
+import { formatTimestamp } from '@/domain/time';
 import { selectRecords } from '@/lib/database/record-tables';
 import { FieldError } from '@/lib/field-error';
 import { runInTransaction, type StoreContext } from '@/services/context';
@@ -40,38 +33,19 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, paymen
     const store = await getStore(context);
     if (draft.currency !== store.currency) throw new FieldError('currency', 'out_of_range');
     await assertValidCart(context, draft.cart, store);
-    const terms = buildSaleTerms(draft.cart, store);
-    const { subtotal, discountTotal, vatTotal, total, pointsEarned, pointsRedeemed } =
-      computeSaleTotals(terms);
-    const { tendered, change } = computeTender(payment, total);
-    if (change < 0) throw new FieldError('tendered', 'out_of_range');
 
     const state = await getDeviceState(database);
     if (state.receiptPrefix === null) throw new Error('The device has no receiptPrefix before it registers');
     const receiptCounter = state.receiptCounter + 1;
     const now = formatTimestamp(getCorrectedTimeMs(state, context.clock.getTimeMs()));
+    const data = buildSaleFields(draft.cart, payment, store, {
+      number: formatReceiptNumber(state.receiptPrefix, receiptCounter),
+      at: now,
+    });
+    if (data.change < 0) throw new FieldError('tendered', 'out_of_range');
+
     await updateDeviceState(database, { receiptCounter });
-    await commitChanges(context, [
-      {
-        kind: 'create_sale',
-        id: draft.saleId,
-        data: {
-          ...terms,
-          number: formatReceiptNumber(state.receiptPrefix, receiptCounter),
-          businessDay: getBusinessDay(now, store.timeZone),
-          currency: store.currency,
-          subtotal,
-          discountTotal,
-          vatTotal,
-          total,
-          paymentMethod: payment.paymentMethod,
-          tendered,
-          change,
-          pointsEarned,
-          pointsRedeemed,
-        },
-      },
-    ]);
+    await commitChanges(context, [{ kind: 'create_sale', id: draft.saleId, data }]);
     await deleteDraft(context, 'cart');
   });
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import type { Permission } from '@/domain/permissions';
 import type { Store } from '@/domain/records/store';
 import type { Member, Role } from '@/domain/records/team';
 import { canReadGroup, type RecordGroup } from '@/domain/sync/record-groups';
@@ -49,5 +50,12 @@ export async function mayReadGroup(context: StoreContext, group: RecordGroup): P
 export async function assertMayRead(context: StoreContext, group: RecordGroup): Promise<void> {
   if (!(await mayReadGroup(context, group))) {
     throw new RefusalError('permission_denied', `Member ${context.userId} may not read group ${group}`);
+  }
+}
+
+export async function assertPermission(context: StoreContext, permission: Permission): Promise<void> {
+  const { role } = await getWorkspace(context);
+  if (!role.permissions.includes(permission)) {
+    throw new RefusalError('permission_denied', `Member ${context.userId} lacks ${permission}`);
   }
 }

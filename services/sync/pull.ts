@@ -15,6 +15,7 @@ import { createAdaptiveLimit, isContentFailure, type AdaptiveLimit } from '@/ser
 import { getPullState } from '@/services/sync/device-state';
 import { deleteExpiredChanges, recordAcknowledgements } from '@/services/sync/outcomes';
 import { callSyncRoute } from '@/services/sync/sync-api';
+import { reportTillSynced } from '@/services/sync/till-report';
 
 const MIN_PAGE_SIZE = 10;
 
@@ -91,11 +92,13 @@ export async function pullPage(
     signal,
   };
   try {
-    return await callSyncRoute(context, context.userId, request, async (transaction, page) => {
+    const result = await callSyncRoute(context, context.userId, request, async (transaction, page) => {
       await applyPage(transaction, since, page);
       limit.recordSuccess();
       return { hasMore: page.hasMore };
     });
+    if (!result.hasMore) await reportTillSynced(context);
+    return result;
   } catch (error) {
     if (isContentFailure(error) && !signal?.aborted) limit.recordFailure(limit.getValue());
     throw error;

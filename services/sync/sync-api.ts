@@ -1,4 +1,4 @@
-import { deviceRegistrationSchema } from '@/domain/account/protocol';
+import { deviceRegistrationSchema, type RegisterDeviceRequest } from '@/domain/account/protocol';
 import { hasApiErrorCode } from '@/domain/api-error';
 import { synchronizeClock } from '@/domain/sync/device-clock';
 import { PROTOCOL_VERSION } from '@/domain/sync/protocol';
@@ -21,13 +21,13 @@ function getOrCreateInstallationKey(context: StoreContext): Promise<string> {
 export async function registerDevice(
   context: StoreContext,
   userId: string,
-  pushToken?: string | null,
+  fields: Pick<RegisterDeviceRequest, 'pushToken' | 'state'> = {},
 ): Promise<string> {
   const installationKey = await getOrCreateInstallationKey(context);
   const registration = await callApiAsUser(context, userId, {
     method: 'POST',
     path: '/devices',
-    body: { storeId: context.storeId, installationKey, name: context.deviceName, pushToken },
+    body: { storeId: context.storeId, installationKey, name: context.deviceName, ...fields },
     responseSchema: deviceRegistrationSchema,
   });
   await updateDeviceState(context.database, registration);

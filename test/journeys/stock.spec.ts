@@ -96,7 +96,7 @@ test('a correction takes a reason and shows in the movements', async ({ owner })
   await owner.chooseOption('Breakage');
   await owner.tapButton('Save');
 
-  await expect(owner.getButton(/^Breakage/)).toContainText('Stock 7');
+  await expect(owner.page.getByRole('group').filter({ hasText: 'Breakage' })).toContainText('Stock 7');
 });
 
 test('deleting a product with history archives it, and it can be restored', async ({ owner }) => {

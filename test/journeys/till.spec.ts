@@ -30,7 +30,7 @@ test('check 5: after VAT changes to 10%, new sales use 10% and the past sale sti
   await owner.tapButton('Save');
 
   await sellForCash(owner, ['Oil 1 L']);
-  await openSale(owner, 0);
+  await openSale(owner, 2);
   await owner.expectValue('Incl. VAT 10%', '107 F');
   await owner.tapButton('Back');
   await openSale(owner, 1);

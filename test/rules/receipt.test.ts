@@ -75,7 +75,7 @@ test("a voided sale's receipt says so", () => {
 test('markup in a name stays text in the printout', () => {
   const blocks = listBlocks({ lines: [{ ...SALE.lines[0], nameSnapshot: '<b>Riz & "Co"</b>' }] });
 
-  expect(renderHtml({ title: 'Reçu', rollWidthMm: 58, blocks })).toContain(
+  expect(renderHtml({ title: 'Reçu', paper: 58, blocks })).toContain(
     '&lt;b&gt;Riz &amp; &quot;Co&quot;&lt;/b&gt;',
   );
 });

@@ -8,9 +8,9 @@ import { findProduct } from '@/services/products/product-queries';
 import { receiveDelivery } from '@/services/purchasing/deliveries';
 import { createSupplier } from '@/services/purchasing/suppliers';
 import { commitChanges } from '@/services/records/commit-changes';
+import { getFigures } from '@/services/reports/figures';
 import { confirmSale } from '@/services/sales/confirm-sale';
 import { findSale, listSales } from '@/services/sales/sale-queries';
-import { getSalesFigures } from '@/services/sales/sales-figures';
 import { voidSale } from '@/services/sales/void-sale';
 import { validateCount } from '@/services/stock/counts';
 import { saveDraftLines } from '@/services/stock/draft-lines';
@@ -89,7 +89,7 @@ export async function getSyncState(device, saleId) {
 
 export async function getTodayFigures(device) {
   const today = await getToday(device.context);
-  return getSalesFigures(device.context, { firstDay: today, lastDay: today });
+  return getFigures(device.context, { firstDay: today, lastDay: today });
 }
 
 export async function countPending(device) {

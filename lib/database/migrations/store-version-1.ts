@@ -18,6 +18,12 @@ const STORE_TABLES = [
     userId TEXT NOT NULL, action TEXT NOT NULL, entityType TEXT NOT NULL, entityId TEXT NOT NULL,
     summary TEXT NOT NULL, oldValue REAL, newValue REAL, note TEXT, at TEXT NOT NULL) STRICT`,
   'CREATE INDEX activity_entries_by_time ON activity_entries (at, userId, action)',
+  `CREATE TABLE tills (${EDITABLE_RECORD},
+    name TEXT NOT NULL, receiptPrefix TEXT NOT NULL, userId TEXT NOT NULL, lastSyncedDay TEXT NOT NULL,
+    retired INTEGER NOT NULL) STRICT`,
+  `CREATE TABLE expenses (${EDITABLE_RECORD},
+    category TEXT NOT NULL, amount INTEGER NOT NULL, currency TEXT NOT NULL, date TEXT NOT NULL, note TEXT) STRICT`,
+  'CREATE INDEX expenses_by_date ON expenses (date, createdAt)',
   `CREATE TABLE drafts (
     userId TEXT NOT NULL, name TEXT NOT NULL, content TEXT NOT NULL, PRIMARY KEY (userId, name)) STRICT`,
 ];
@@ -94,13 +100,14 @@ const SALES_TABLES = [
   'CREATE INDEX sales_by_counter ON sales (receiptCounter)',
   `CREATE TABLE sale_voids (${RECORD},
     reason TEXT NOT NULL, businessDay TEXT NOT NULL, backdatedProductIds TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
+  'CREATE INDEX sale_voids_by_day ON sale_voids (businessDay)',
   `CREATE TABLE set_aside_sales (${RECORD}, reason TEXT NOT NULL, sale TEXT NOT NULL) STRICT`,
   `CREATE TABLE daily_totals (
     businessDay TEXT NOT NULL, metric TEXT NOT NULL, dimension TEXT NOT NULL, amount INTEGER NOT NULL,
     PRIMARY KEY (businessDay, metric, dimension)) STRICT, WITHOUT ROWID`,
   `CREATE TABLE product_totals (
     period TEXT NOT NULL, productId TEXT NOT NULL, lineCount INTEGER NOT NULL, qty INTEGER NOT NULL,
-    revenue INTEGER NOT NULL, vat INTEGER NOT NULL,
+    revenue INTEGER NOT NULL, vat INTEGER NOT NULL, cost INTEGER NOT NULL, costFraction INTEGER NOT NULL,
     PRIMARY KEY (period, productId)) STRICT, WITHOUT ROWID`,
 ];
 

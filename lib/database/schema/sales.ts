@@ -75,6 +75,8 @@ export const productTotals = sqliteTable('product_totals', {
   qty: integer().notNull(),
   revenue: integer().notNull(),
   vat: integer().notNull(),
+  cost: integer().notNull(),
+  costFraction: integer().notNull(),
 });
 
 export function getDayPeriod(day: BusinessDay): string {

@@ -64,3 +64,12 @@ export const drafts = sqliteTable('drafts', {
   name: text().notNull(),
   content: createJsonColumn<unknown>(),
 });
+
+export const tills = sqliteTable('tills', {
+  ...createEditableRecordColumns(),
+  name: text().notNull(),
+  receiptPrefix: text().notNull(),
+  userId: text().notNull(),
+  lastSyncedDay: text().notNull(),
+  retired: createBooleanColumn(),
+});

@@ -37,6 +37,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_contact_unique" UNIQUE("contact")
 );
 --> statement-breakpoint
+CREATE TABLE "expenses" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"field_stamps" json NOT NULL,
+	"category" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"date" date NOT NULL,
+	"note" text,
+	CONSTRAINT "expenses_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "expenses_amount_range" CHECK ("expenses"."amount" > 0)
+);
+--> statement-breakpoint
 CREATE TABLE "cost_mirrors" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -319,16 +338,6 @@ CREATE TABLE "activity_entries" (
 	CONSTRAINT "activity_entries_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
-CREATE TABLE "devices" (
-	"store_id" uuid NOT NULL,
-	"id" uuid NOT NULL,
-	"receipt_prefix" text NOT NULL,
-	"name" text NOT NULL,
-	"created_at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "devices_store_id_id_pk" PRIMARY KEY("store_id","id"),
-	CONSTRAINT "devices_store_id_receipt_prefix_unique" UNIQUE("store_id","receipt_prefix")
-);
---> statement-breakpoint
 CREATE TABLE "members" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -397,6 +406,25 @@ CREATE TABLE "stores" (
 	CONSTRAINT "stores_vat_rate_range" CHECK ("stores"."vat_rate_pct" BETWEEN 0 AND 30)
 );
 --> statement-breakpoint
+CREATE TABLE "tills" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"field_stamps" json NOT NULL,
+	"name" text NOT NULL,
+	"receipt_prefix" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"last_synced_day" date NOT NULL,
+	"retired" boolean NOT NULL,
+	CONSTRAINT "tills_store_id_id_pk" PRIMARY KEY("store_id","id"),
+	CONSTRAINT "tills_store_id_receipt_prefix_unique" UNIQUE("store_id","receipt_prefix")
+);
+--> statement-breakpoint
 CREATE TABLE "applied_changes" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -430,6 +458,7 @@ ALTER TABLE "session_devices" ADD CONSTRAINT "session_devices_session_id_session
 CREATE INDEX "challenges_by_expiry" ON "challenges" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "expenses_by_version" ON "expenses" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "cost_mirrors_by_version" ON "cost_mirrors" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "deliveries_by_version" ON "deliveries" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "deliveries_by_supplier" ON "deliveries" USING btree ("store_id","supplier_id");--> statement-breakpoint
@@ -453,5 +482,6 @@ CREATE INDEX "members_by_user" ON "members" USING btree ("user_id");--> statemen
 CREATE INDEX "roles_by_version" ON "roles" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "session_devices_by_session" ON "session_devices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "stores_by_version" ON "stores" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "tills_by_version" ON "tills" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "applied_changes_by_device" ON "applied_changes" USING btree ("store_id","device_id","version");--> statement-breakpoint
 CREATE INDEX "balances_by_version" ON "balances" USING btree ("store_id","version");

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  date,
   foreignKey,
   index,
   integer,
@@ -96,20 +97,17 @@ export const activityEntries = pgTable(
   (table) => createRecordIndexes('activity_entries', table),
 );
 
-/** An installation of the app that has opened the store. */
-export const devices = pgTable(
-  'devices',
+export const tills = pgTable(
+  'tills',
   {
-    storeId: uuid('store_id').notNull(),
-    id: uuid('id').notNull(),
-    receiptPrefix: text('receipt_prefix').notNull(),
+    ...createEditableRecordColumns(),
     name: text('name').notNull(),
-    createdAt: createTimestampColumn('created_at').notNull(),
+    receiptPrefix: text('receipt_prefix').notNull(),
+    userId: uuid('user_id').notNull(),
+    lastSyncedDay: date('last_synced_day').notNull(),
+    retired: boolean('retired').notNull(),
   },
-  (table) => [
-    primaryKey({ columns: [table.storeId, table.id] }),
-    unique().on(table.storeId, table.receiptPrefix),
-  ],
+  (table) => [...createRecordIndexes('tills', table), unique().on(table.storeId, table.receiptPrefix)],
 );
 
 /** The device that a session syncs a store from. */

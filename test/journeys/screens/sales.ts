@@ -2,10 +2,11 @@ export function getSaleRows(device) {
   return device.page.getByRole('button').filter({ hasText: /[A-Z]{3}-\d{4}/ });
 }
 
-/** `index` 0 is the newest sale. */
-export async function openSale(device, index = 0) {
+export async function openSale(device, receiptCounter = 1) {
   await device.openTab('Sales');
-  await getSaleRows(device).nth(index).click();
+  await getSaleRows(device)
+    .filter({ hasText: `-000${receiptCounter}` })
+    .click();
 }
 
 export async function openNotSynced(device) {

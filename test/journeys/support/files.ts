@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import readWorkbook from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 
 export async function captureDownload(device, startDownload) {
@@ -22,4 +23,9 @@ export async function printHtml(browser, html) {
   const bytes = await page.pdf({ preferCSSPageSize: true });
   await page.close();
   return readPdf(bytes);
+}
+
+export async function readSheets(bytes) {
+  const sheets = await readWorkbook(bytes);
+  return Object.fromEntries(sheets.map(({ sheet, data }) => [sheet, data]));
 }

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { ActivityIndicator, ProgressBar } from 'react-native-paper';
+
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+
+export function Progress({ label, completedShare }: { label: string; completedShare: number }): ReactNode {
+  return (
+    <>
+      <Row>
+        <ActivityIndicator size={18} aria-hidden />
+        <Text variant="label">{label}</Text>
+      </Row>
+      <View>
+        <ProgressBar aria-label={label} animatedValue={completedShare} />
+      </View>
+    </>
+  );
+}
