@@ -1,10 +1,8 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useDeviceSettings } from '@/providers/device-provider';
+import { useStartHref } from '@/hooks/navigation';
 
 export default function NotFoundRoute(): ReactNode {
-  const { activeUser, activeStoreId, pendingChallenge } = useDeviceSettings();
-  if (!activeUser) return <Redirect href={pendingChallenge ? '/verify' : '/sign-in'} />;
-  return <Redirect href={activeStoreId ? '/' : '/create-store'} />;
+  return <Redirect href={useStartHref()} />;
 }

@@ -2,9 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { AccountGate } from '@/components/shell/account-gate';
 import { DeviceGate } from '@/components/shell/device-gate';
 import { RootStack } from '@/components/shell/root-stack';
-import { StoreGate } from '@/components/shell/store-gate';
 import { createQueryClient } from '@/providers/query-client';
 
 export default function RootLayout(): ReactNode {
@@ -13,9 +13,9 @@ export default function RootLayout(): ReactNode {
     <QueryClientProvider client={queryClient}>
       <KeyboardProvider>
         <DeviceGate>
-          <StoreGate>
+          <AccountGate>
             <RootStack />
-          </StoreGate>
+          </AccountGate>
         </DeviceGate>
       </KeyboardProvider>
     </QueryClientProvider>

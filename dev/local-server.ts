@@ -3,7 +3,8 @@ import type { Clock } from '@/lib/capabilities';
 import { systemClock } from '@/platform/system-time';
 import type { PushSender } from '@/server/alerts/push-sender';
 import { readServerConfig } from '@/server/config';
-import { createSmtpSender } from '@/server/mail/smtp-sender';
+import { createHttpSmsSender } from '@/server/messaging/sms-sender';
+import { createSmtpSender } from '@/server/messaging/smtp-sender';
 import { startServer, type RunningServer } from '@/server/start-server';
 
 export type LocalServerOptions = {
@@ -21,10 +22,17 @@ export function startLocalServer(options: LocalServerOptions): Promise<RunningSe
   const config = readServerConfig({
     DATABASE_URL: databaseUrl,
     SMTP_URL: inbox.smtpUrl,
+    SMS_URL: inbox.smsUrl,
     PORT: '0',
     LOG_LEVEL: 'error',
     AUTH_REQUESTS_PER_MINUTE: '100000',
     ...environment,
   });
-  return startServer({ ...serverOptions, config, clock, mailSender: createSmtpSender(config) });
+  return startServer({
+    ...serverOptions,
+    config,
+    clock,
+    smsSender: createHttpSmsSender(config),
+    mailSender: createSmtpSender(config),
+  });
 }

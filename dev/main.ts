@@ -7,7 +7,7 @@ import getPort, { portNumbers } from 'get-port';
 
 import { startLocalServer } from '@/dev/local-server';
 import { checkConnection, ensureDatabase, SetupError } from '@/dev/postgres';
-import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
+import { SAMPLE_OWNER, SAMPLE_STAFF } from '@/dev/sample-shop/accounts';
 import { hasSampleShop, seedSampleShop } from '@/dev/sample-shop/seed';
 import { startControlPage } from '@/dev/stand-ins/control-page';
 import { startFaultProxy } from '@/dev/stand-ins/fault-proxy';
@@ -40,7 +40,7 @@ async function main(): Promise<void> {
   const publicHost = isOpenToLan ? findLanAddress() : '127.0.0.1';
 
   const databaseUrl = await resolveDatabaseUrl();
-  const inbox = await startInbox(({ to, subject }) => console.log(`Message to ${to}: ${subject}`));
+  const inbox = await startInbox(({ to, text }) => console.log(`Message to ${to}: ${text.trim()}`));
   const pushRelay = await startPushRelay(listenHost);
   const server = await startLocalServer({ databaseUrl, inbox, pushSender: pushRelay.sender });
   if (!(await hasSampleShop(databaseUrl))) {
@@ -61,12 +61,15 @@ async function main(): Promise<void> {
     EXPO_PUBLIC_PUSH_RELAY_URL: `http://${publicHost}:${new URL(pushRelay.url).port}`,
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
+  const logins = [SAMPLE_OWNER, ...SAMPLE_STAFF].map(
+    ({ preset, contact, password }) => `  ${preset.padEnd(8)}${contact} / ${password}`,
+  );
   console.log(`
   App     http://localhost:${appPort}   (the first load takes a minute)
   API     ${apiUrl}
   Inbox   ${controlPage.url}
 
-  Owner   ${SAMPLE_OWNER.contact} / ${SAMPLE_OWNER.password}
+${logins.join('\n')}
 
   Sign-in codes are printed here. Ctrl-C stops everything.
 `);

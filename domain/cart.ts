@@ -1,11 +1,18 @@
 import { CURRENCIES, convertToMinorUnits, type CurrencyCode } from '@/domain/currencies';
 import { LIMITS } from '@/domain/limits';
-import type { Money } from '@/domain/money';
+import {
+  convertToBasisPoints,
+  FULL_BASIS_POINTS,
+  multiplyByRatio,
+  sumValues,
+  type Money,
+} from '@/domain/money';
 import { ONE_UNIT } from '@/domain/quantity';
 import type { Product } from '@/domain/records/product';
 import type { PaymentMethod, SaleFields, SaleLine } from '@/domain/records/sale';
 import type { Store } from '@/domain/records/store';
 import {
+  computeLineGross,
   computeSaleTotals,
   findTermsProblem,
   type SaleTerms,
@@ -121,6 +128,17 @@ export function computeCartTotals(cart: Cart, store: Store): SaleTotals {
   const isDiscountInvalid = cart.cartDiscountType !== null && findCartProblem(cart, store) === 'cartDiscount';
   return computeSaleTotals(
     buildSaleTerms(isDiscountInvalid ? { ...cart, ...NO_CART_DISCOUNT } : cart, store),
+  );
+}
+
+/** Line and cart discounts count together against the ceiling. Redeemed points are the customer's own. */
+export function exceedsDiscountCeiling(cart: Cart, store: Store, maxDiscountPct: number | null): boolean {
+  if (maxDiscountPct === null) return false;
+  const gross = sumValues(cart.lines.map(computeLineGross));
+  const { subtotal, cartDiscount } = computeCartTotals(cart, store);
+  return (
+    gross - subtotal + cartDiscount >
+    multiplyByRatio(gross, convertToBasisPoints(maxDiscountPct), FULL_BASIS_POINTS)
   );
 }
 

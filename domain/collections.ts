@@ -13,3 +13,9 @@ export function groupItems<Item, Key>(items: Iterable<Item>, getKey: (item: Item
 export function indexById<Item extends { id: string }>(items: Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+export function splitIntoChunks<Item>(items: Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}

@@ -9,11 +9,16 @@ export function normalizePhone(text: string, phonePrefix: string): string | null
   return phone?.isPossible() ? phone.number : null;
 }
 
+/** Other text, such as an e-mail address, is returned as it is. */
 export function formatPhone(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  return parsePhoneNumberFromString(phone, { extract: false })?.formatInternational() ?? phone;
 }
 
 /** True for digits with the punctuation that people put in phone numbers. */
 export function isPhoneLike(text: string): boolean {
   return /^[\d\s+().-]+$/.test(text);
+}
+
+export function isNationalPhoneLike(text: string): boolean {
+  return isPhoneLike(text) && !/^\W*(\+|00)/.test(text);
 }

@@ -16,7 +16,7 @@ export function useRecordLink({ type, id }: RecordKey): (() => void) | undefined
     supplier: `/suppliers/${id}`,
     delivery: `/deliveries/${id}`,
     deliveryCancellation: `/deliveries/${id}`,
-    expense: `/expenses/${id}`,
+    expense: role.permissions.includes('manage_expenses') ? `/expenses/${id}` : undefined,
     stockCount: `/counts/${id}`,
   };
   const href = hrefs[type];

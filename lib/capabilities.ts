@@ -71,6 +71,8 @@ export type ServiceCapabilities = {
   defaultServerUrl: string;
   /** A label that a person recognizes in a list of devices, such as the phone model. */
   deviceName: string;
+  /** The N of the scrypt hash that unlocks the app offline. It depends on how fast the platform runs JavaScript. */
+  scryptCost: number;
 };
 
 /** Each function also resolves when the user cancels, so a caller never reports that something was sent. */
@@ -92,6 +94,15 @@ export type Notifications = {
   addTapListener: (listener: () => void) => Unsubscribe;
 };
 
+export type BiometricPrompt = { message: string; cancelLabel: string };
+
+export type Biometrics = {
+  isAvailable: () => Promise<boolean>;
+  /** Resolves with a credential for `authenticate`, or null if the prompt did not succeed. */
+  enroll: (accountName: string, prompt: BiometricPrompt) => Promise<string | null>;
+  authenticate: (credential: string, prompt: BiometricPrompt) => Promise<boolean>;
+};
+
 /** The app's side of a push service. No vendor is built in. */
 export type PushGateway = {
   /** Resolves with null if notifications are not permitted. */
@@ -101,6 +112,7 @@ export type PushGateway = {
 
 /** What an entry point hands to the app. */
 export type Capabilities = ServiceCapabilities & {
+  biometrics: Biometrics;
   documents: Documents;
   notifications: Notifications;
   /** The phone's languages, most preferred first. */

@@ -8,7 +8,7 @@ import { TransportError } from '@/lib/http/api-client';
 
 /** Words an error for the user. `fallback` describes an error of unknown kind. */
 export function describeError(error: unknown, t: TFunction, fallback: string = t('errors.notSaved')): string {
-  if (error instanceof FieldError) return t(`errors.field.${error.reason}`, { name: error.conflictingName });
+  if (error instanceof FieldError) return t(`errors.field.${error.reason}`, { detail: error.detail });
   if (error instanceof RefusalError) return t(`errors.refusal.${error.reason}`);
   if (error instanceof TransportError) return t('errors.offline');
   if (error instanceof NewerDatabaseError) return t('errors.api.update_required');

@@ -1,12 +1,20 @@
-export type FieldErrorReason = 'name_taken' | 'barcode_taken' | 'out_of_range' | 'no_lines';
+export type FieldErrorReason =
+  | 'name_taken'
+  | 'barcode_taken'
+  | 'out_of_range'
+  | 'no_lines'
+  | 'wrong_password'
+  | 'retry_later'
+  | 'wrong_pin'
+  | 'pin_blocked';
 
-/** Input that only the store's data shows to be invalid. A form shows it at `field`. */
+/** Input that only stored data shows to be invalid. A form shows it at `field`. */
 export class FieldError extends Error {
   constructor(
     readonly field: string,
     readonly reason: FieldErrorReason,
-    /** The name of the record that the input conflicts with, if any. */
-    readonly conflictingName = '',
+    /** What the message needs: the name of a conflicting record, or a number of seconds. */
+    readonly detail = '',
   ) {
     super(`Field "${field}" is invalid: ${reason}`);
     this.name = 'FieldError';

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { normalizeContact } from '@/domain/account/contact';
 import { CURRENCIES, type CurrencyCode } from '@/domain/currencies';
 import type { Language } from '@/domain/language';
 import { convertToBasisPoints } from '@/domain/money';
@@ -13,7 +14,7 @@ import { formatNumberInput } from '@/lib/format';
 /** Above this, a maximum is a technical limit in scaled units, which would mean nothing to the user. */
 const LARGEST_STATED_MAXIMUM = 100;
 
-type InputProblem = NumberInputProblem | 'invalid_phone' | 'invalid_time';
+type InputProblem = NumberInputProblem | 'invalid_phone' | 'invalid_contact' | 'invalid_url' | 'invalid_time';
 
 /** Connects a text field to a domain schema. An empty field becomes null, which a required schema refuses. */
 export type InputCodec<Value> = {
@@ -57,6 +58,21 @@ export function createPhoneCodec(phonePrefix: string): InputCodec<string> {
   }, textCodec.formatValue);
 }
 
+export function createContactCodec(phonePrefix: string): InputCodec<string> {
+  return createCodec((text) => {
+    const value = normalizeContact(text, phonePrefix);
+    return value === null ? { problem: 'invalid_contact' } : { value };
+  }, textCodec.formatValue);
+}
+
+/** Accepts only HTTPS, which it assumes when no scheme is typed. */
+export const serverUrlCodec = createCodec<string>((text) => {
+  const url = z
+    .url({ protocol: /^https$/, normalize: true })
+    .safeParse(text.includes('://') ? text : `https://${text}`).data;
+  return url ? { value: url.replace(/\/$/, '') } : { problem: 'invalid_url' };
+}, textCodec.formatValue);
+
 export type NumberCodecs = Record<'money' | 'quantity' | 'integer' | 'percentage', InputCodec<number>>;
 
 export function createNumberCodecs(language: Language, currency: CurrencyCode): NumberCodecs {
@@ -93,7 +109,7 @@ export function describeIssue(issue: z.core.$ZodRawIssue, t: TFunction): string 
       ? t('validation.tooLarge')
       : t('validation.aboveMaximum', { maximum });
   }
-  if (issue.code === 'invalid_format' && issue.format === 'email') return t('validation.invalidEmail');
+
   if (issue.code === 'custom' && issue.params) return t(`validation.${issue.params.problem as InputProblem}`);
   return t('validation.invalid');
 }

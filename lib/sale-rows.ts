@@ -1,5 +1,6 @@
+import type { SaleLine } from '@/domain/records/sale';
 import type { SaleTerms, SaleTotals } from '@/domain/sale-totals';
-import type { Localizer } from '@/lib/format';
+import type { Formatter, Localizer } from '@/lib/format';
 
 export type LabelledValue = { label: string; value: string; isTotal?: boolean };
 
@@ -25,4 +26,13 @@ export function listTotalRows(terms: SaleTerms, totals: SaleTotals, localizer: L
     });
   }
   return rows;
+}
+
+const SUMMARIZED_LINE_COUNT = 6;
+
+export function summarizeLines(lines: SaleLine[], { formatQuantity }: Formatter): string {
+  const texts = lines
+    .slice(0, SUMMARIZED_LINE_COUNT)
+    .map((line) => `${formatQuantity(line.qty)} × ${line.nameSnapshot}`);
+  return texts.join(', ') + (lines.length > SUMMARIZED_LINE_COUNT ? '…' : '');
 }

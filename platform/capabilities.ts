@@ -2,6 +2,7 @@ import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 
 import type { Capabilities } from '@/lib/capabilities';
+import { biometrics } from '@/platform/biometrics';
 import { createDatabaseFiles } from '@/platform/database-files';
 import { connectivity, lifecycle } from '@/platform/device-events';
 import { createDocuments } from '@/platform/documents';
@@ -17,6 +18,7 @@ export function createCapabilities(): Capabilities {
     timers: systemTimers,
     getRandomBytes: (byteCount) => getRandomValues(new Uint8Array(byteCount)),
     listLanguageCodes: () => getLocales().map((locale) => locale.languageCode),
+    biometrics,
     connectivity,
     lifecycle,
     secrets: secretStorage,

@@ -7,7 +7,7 @@ import { createFetchTransport } from '@/platform/fetch-transport';
 
 export type Runtime = Pick<
   Capabilities,
-  'http' | 'locks' | 'defaultServerUrl' | 'deviceName' | 'prepareBarcodeDecoder'
+  'http' | 'locks' | 'defaultServerUrl' | 'deviceName' | 'scryptCost' | 'prepareBarcodeDecoder'
 >;
 
 export function createRuntime(): Runtime {
@@ -17,6 +17,8 @@ export function createRuntime(): Runtime {
     locks: createProcessLocks(),
     defaultServerUrl: process.env.EXPO_PUBLIC_SERVER_URL ?? '',
     deviceName: Constants.deviceName ?? Platform.OS,
+    // Hermes interprets JavaScript, many times slower than a browser's compiler runs it.
+    scryptCost: 2 ** 10,
     // The decoder is part of the native build.
     prepareBarcodeDecoder: async () => {},
   };

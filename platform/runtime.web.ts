@@ -10,6 +10,7 @@ export function createRuntime(): Runtime {
     locks: { runExclusively: async (name, task) => await navigator.locks.request(name, task) },
     defaultServerUrl: window.location.origin,
     deviceName: `Web (${navigator.platform})`,
+    scryptCost: 2 ** 15,
     async prepareBarcodeDecoder() {
       const { prepareZXingModule } = await import('barcode-detector');
       await prepareZXingModule({ overrides: DECODER_OVERRIDES, fireImmediately: true });

@@ -3,8 +3,10 @@ import { useEffect } from 'react';
 
 import { QUERY_KEYS } from '@/providers/query-client';
 import { createRequiredContext } from '@/providers/required-context';
+import { lockIfDue, startLockMonitor } from '@/services/account/lock';
 import type { DeviceContext } from '@/services/context';
 import { getDeviceSettings, type DeviceSettings } from '@/services/device-settings';
+import { startInactiveStoreSync } from '@/services/sync/inactive-stores';
 
 export const [DeviceOpenerProvider, useDeviceOpener] =
   createRequiredContext<() => Promise<DeviceContext>>('DeviceOpenerProvider');
@@ -26,7 +28,11 @@ export function useDeviceStartup(): DeviceStartup {
   const queryClient = useQueryClient();
   const deviceQuery = useQuery({
     queryKey: QUERY_KEYS.device,
-    queryFn: getDevice,
+    async queryFn() {
+      const openedDevice = await getDevice();
+      await lockIfDue(openedDevice);
+      return openedDevice;
+    },
     structuralSharing: false,
   });
   const device = deviceQuery.data;
@@ -42,6 +48,18 @@ export function useDeviceStartup(): DeviceStartup {
       ),
     [device, queryClient],
   );
+
+  useEffect(() => {
+    const showLock = (): void => {
+      queryClient.setQueryData<DeviceSettings>(
+        QUERY_KEYS.deviceSettings,
+        (settings) => settings && { ...settings, unlockMethod: null },
+      );
+    };
+    return device && startLockMonitor(device, showLock);
+  }, [device, queryClient]);
+
+  useEffect(() => device && startInactiveStoreSync(device), [device]);
 
   const currentQuery = device ? settingsQuery : deviceQuery;
   return {

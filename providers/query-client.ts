@@ -7,6 +7,8 @@ export const QUERY_KEYS = {
   device: ['device'],
   deviceSettings: ['device-settings'],
   unsyncedOnDevice: ['unsynced-on-device'],
+  account: ['account'],
+  biometrics: ['biometrics'],
   storeSession: ['store-session'],
   storeData: ['store-data'],
 };

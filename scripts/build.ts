@@ -10,7 +10,7 @@ import { runExpo } from '@/scripts/expo-cli';
 
 async function buildServer(outputDirectory: string): Promise<void> {
   await build({
-    entryPoints: ['server/main.ts'],
+    entryPoints: ['server/main.ts', 'server/issue-recovery-code.ts'],
     outdir: outputDirectory,
     outExtension: { '.js': '.mjs' },
     bundle: true,

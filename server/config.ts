@@ -1,5 +1,11 @@
 import { z } from 'zod';
 
+import { COUNTRY_CODES } from '@/domain/countries';
+
+function splitList(text: string): string[] {
+  return text.split(/[\s,]+/).filter(Boolean);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected postgres://user:password@host/database'),
   SMTP_URL: z.string().regex(/^smtps?:\/\//, 'expected smtps://user:password@host:port'),
@@ -7,11 +13,26 @@ const environmentSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   TRUST_PROXY: z.string().optional(),
-  CORS_ORIGINS: z
+  CORS_ORIGINS: z.string().default('').transform(splitList),
+  SMS_URL: z
     .string()
+    .regex(/^https?:\/\/[^@/]+(\/|$)/, 'expected an HTTP URL without a user name')
+    .optional(),
+  SMS_BODY: z.string().optional(),
+  SMS_HEADERS: z
+    .string()
+    .regex(/^([\w-]+:[^|]+(\|\s*|$))*$/, 'expected "Name: value | Name: value"')
     .default('')
-    .transform((origins) => origins.split(/[\s,]+/).filter(Boolean)),
-  AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(120),
+    .transform((text) =>
+      [...text.matchAll(/([\w-]+):([^|]+)/g)].map(([, name = '', value = '']): [string, string] => [
+        name,
+        value.trim(),
+      ]),
+    ),
+  SMS_COUNTRIES: z.string().toUpperCase().default(COUNTRY_CODES.join()).transform(splitList),
+  SMS_PER_NUMBER_PER_DAY: z.coerce.number().int().positive().default(10),
+  SMS_PER_DAY: z.coerce.number().int().positive().default(1000),
+  AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

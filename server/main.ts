@@ -1,7 +1,8 @@
 import { fileURLToPath } from 'node:url';
 
 import { ConfigError, readServerConfig } from '@/server/config';
-import { createSmtpSender } from '@/server/mail/smtp-sender';
+import { createHttpSmsSender } from '@/server/messaging/sms-sender';
+import { createSmtpSender } from '@/server/messaging/smtp-sender';
 import { startServer } from '@/server/start-server';
 
 async function main(): Promise<void> {
@@ -9,6 +10,7 @@ async function main(): Promise<void> {
   const server = await startServer({
     config,
     clock: { getTimeMs: Date.now },
+    smsSender: createHttpSmsSender(config),
     mailSender: createSmtpSender(config),
     webDirectory: fileURLToPath(new URL('../web', import.meta.url).href),
   });

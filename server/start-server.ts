@@ -1,30 +1,25 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 
-import { registerAuthRoutes } from '@/server/auth/routes';
-import type { ServerConfig } from '@/server/config';
 import type { ServerContext, ServerDependencies } from '@/server/context';
 import { createPool, migrateDatabase } from '@/server/database/connection';
+import { registerAccountRoutes } from '@/server/http/account-routes';
 import type { App } from '@/server/http/app-type';
 import { buildApp } from '@/server/http/build-app';
 import { logError } from '@/server/http/error-handler';
+import { addSessionHook } from '@/server/http/session-hook';
 import { serveWebApp } from '@/server/http/web-app';
-import { registerStoreRoutes } from '@/server/stores/routes';
 import { registerSyncRoutes } from '@/server/sync/routes';
 import { connectStoreEvents } from '@/server/sync/store-events';
 
 export type ServerOptions = ServerDependencies & {
-  config: ServerConfig;
   /** The exported web app. Without it, only the API is served. */
   webDirectory?: string;
 };
 
 export type RunningServer = { url: string; close: () => Promise<void> };
 
-export async function startServer({
-  config,
-  webDirectory,
-  ...dependencies
-}: ServerOptions): Promise<RunningServer> {
+export async function startServer({ webDirectory, ...dependencies }: ServerOptions): Promise<RunningServer> {
+  const { config } = dependencies;
   await migrateDatabase(config.DATABASE_URL);
   const app = await buildApp(config);
   const logConnectionError = (error: Error): void => app.log.warn(`PostgreSQL connection: ${error.message}`);
@@ -48,8 +43,9 @@ export async function startServer({
       await pool.query('SELECT 1');
       return { ok: true };
     });
-    registerAuthRoutes(api, context, config.AUTH_REQUESTS_PER_MINUTE);
-    registerStoreRoutes(api, context);
+    api.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+    addSessionHook(api, context);
+    registerAccountRoutes(api, context);
     registerSyncRoutes(api, context);
   });
   if (webDirectory) await app.register(serveWebApp, { webDirectory });

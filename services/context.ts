@@ -9,10 +9,11 @@ export type DeviceContext = ServiceCapabilities & {
   storeDatabases: Map<string, Database>;
 };
 
+export type UserContext = DeviceContext & { userId: string };
+
 /** One member working in one store. */
-export type StoreContext = DeviceContext & {
+export type StoreContext = UserContext & {
   storeId: string;
-  userId: string;
   database: Database;
   /** Emits when the outbox has something new to send. */
   outboxEvents: Emitter<void>;

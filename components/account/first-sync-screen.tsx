@@ -8,13 +8,13 @@ import { Notice } from '@/components/ui/notice';
 import { useAction } from '@/hooks/use-action';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useStoreSession } from '@/providers/store-provider';
-import { signOutOfStore } from '@/services/account/sign-out';
+import { pushAndSignOut } from '@/services/account/sign-out';
 
 export function FirstSyncScreen(): ReactNode {
   const { t } = useTranslation();
   const { context, syncLoop } = useStoreSession();
   const { problem, isSyncing } = useSyncStatus();
-  const signingOut = useAction(() => signOutOfStore(context));
+  const signingOut = useAction(() => pushAndSignOut(context));
   return (
     <AccountFrame headline={t('account.firstSyncHeadline')} sentence={t('account.firstSyncSentence')}>
       {problem ? (

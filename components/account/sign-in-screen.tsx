@@ -1,36 +1,34 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
-import { ContactField } from '@/components/account/contact-field';
+import { ContactField, useContactSchema } from '@/components/account/contact-field';
+import { DeviceNotices } from '@/components/account/device-notices';
+import { ServerAddressButton } from '@/components/account/server-address-button';
 import { FormError } from '@/components/forms/form-layout';
 import { PasswordField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
-import { loginRequestSchema } from '@/domain/account/protocol';
+import { Column } from '@/components/ui/layout';
+import { passwordSchema } from '@/domain/account/protocol';
 import { useForm } from '@/hooks/use-form';
+import { useSettingsUpdate } from '@/hooks/use-settings-update';
 import { useDevice, useDeviceSettings } from '@/providers/device-provider';
 import { useLanguage } from '@/providers/language-provider';
-import { QUERY_KEYS } from '@/providers/query-client';
 import { requestSignIn } from '@/services/account/sign-in';
-import { countUnsyncedOnDevice } from '@/services/account/sign-out';
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const language = useLanguage();
-  const { lastContact, signInNotice } = useDeviceSettings();
-  const { data: unsyncedCount = 0 } = useQuery({
-    queryKey: QUERY_KEYS.unsyncedOnDevice,
-    queryFn: () => countUnsyncedOnDevice(device),
-    gcTime: 0,
-  });
+  const { lastContact, accounts } = useDeviceSettings();
+  const updateSettings = useSettingsUpdate();
+  const knownUserId = accounts.at(-1)?.user.id;
   const form = useForm({
     initialValues: { contact: lastContact, password: '' },
-    schema: loginRequestSchema,
+    schema: z.object({ contact: useContactSchema(), password: passwordSchema }),
     onSubmit: (request) => requestSignIn(device, { ...request, language }),
     offlineText: t('account.connectOnce'),
   });
@@ -38,14 +36,13 @@ export function SignInScreen(): ReactNode {
   return (
     <AccountFrame headline={t('account.signInHeadline')} sentence={t('account.signInSentence')}>
       <FormikProvider value={form}>
-        {signInNotice && <Notice hue="yellow" text={t(`account.notices.${signInNotice}`)} />}
-        {unsyncedCount > 0 && <Notice text={t('account.unsyncedOnDevice', { count: unsyncedCount })} />}
+        <DeviceNotices />
         {!form.status && <OfflineNotice text={t('account.connectOnce')} />}
         <ContactField />
         <PasswordField
           name="password"
           label={t('account.password')}
-          autoComplete="current-password"
+
           onSubmitEditing={form.submit}
         />
         <FormError />
@@ -55,6 +52,26 @@ export function SignInScreen(): ReactNode {
           label={t('account.createAccount')}
           onPress={() => router.navigate('/sign-up')}
         />
+        <Column>
+          <Button variant="plain" label={t('account.haveInvitation')} onPress={() => router.push('/join')} />
+          <Button
+            variant="plain"
+            label={t('account.forgotPassword')}
+            onPress={() => router.push('/reset-password')}
+          />
+          {knownUserId ? (
+            <Button
+              variant="plain"
+              icon="account-switch"
+              label={t('account.backToMembers')}
+              onPress={() =>
+                updateSettings({ activeUserId: knownUserId, unlockMethod: null, signInNotice: null })
+              }
+            />
+          ) : (
+            <ServerAddressButton />
+          )}
+        </Column>
       </FormikProvider>
     </AccountFrame>
   );

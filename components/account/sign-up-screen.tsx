@@ -2,15 +2,17 @@ import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
 import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
-import { ContactField } from '@/components/account/contact-field';
+import { ContactField, useContactSchema } from '@/components/account/contact-field';
 import { FormError } from '@/components/forms/form-layout';
-import { PasswordField, TextField } from '@/components/forms/text-field';
+import { NewPasswordField, TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
-import { signUpRequestSchema } from '@/domain/account/protocol';
-import { LIMITS } from '@/domain/limits';
+import { newPasswordSchema } from '@/domain/account/protocol';
+import { nameSchema } from '@/domain/schemas';
 import { useForm } from '@/hooks/use-form';
+import { textCodec } from '@/lib/form-schemas';
 import { useDevice } from '@/providers/device-provider';
 import { useLanguage } from '@/providers/language-provider';
 import { requestSignUp } from '@/services/account/sign-in';
@@ -21,7 +23,11 @@ export function SignUpScreen(): ReactNode {
   const language = useLanguage();
   const form = useForm({
     initialValues: { displayName: '', contact: '', password: '' },
-    schema: signUpRequestSchema,
+    schema: z.object({
+      displayName: textCodec.parseWith(nameSchema),
+      contact: useContactSchema(),
+      password: newPasswordSchema,
+    }),
     onSubmit: (request) => requestSignUp(device, { ...request, language }),
   });
 
@@ -36,11 +42,10 @@ export function SignUpScreen(): ReactNode {
           autoCapitalize="words"
         />
         <ContactField />
-        <PasswordField
+        <NewPasswordField
           name="password"
           label={t('account.password')}
-          hint={t('validation.tooShort', { minimum: LIMITS.minPasswordLength })}
-          autoComplete="new-password"
+
           onSubmitEditing={form.submit}
         />
         <FormError />

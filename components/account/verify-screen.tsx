@@ -9,10 +9,12 @@ import { TextField } from '@/components/forms/text-field';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { CODE_DIGIT_COUNT } from '@/domain/account/protocol';
+import { formatPhone } from '@/domain/phone';
 import { useAction } from '@/hooks/use-action';
 import { useForm } from '@/hooks/use-form';
 import { useSettingsUpdate } from '@/hooks/use-settings-update';
 import { useDevice, useDeviceSettings } from '@/providers/device-provider';
+import { useLanguage } from '@/providers/language-provider';
 import { showMessage } from '@/providers/messages';
 import { resendCode, verifyCode } from '@/services/account/sign-in';
 
@@ -20,15 +22,16 @@ export function VerifyScreen(): ReactNode {
   const { t } = useTranslation();
   const device = useDevice();
   const updateSettings = useSettingsUpdate();
-  const { challenge = '', contact } = useDeviceSettings().pendingChallenge ?? {};
+  const language = useLanguage();
+  const contact = formatPhone(useDeviceSettings().pendingChallenge?.contact ?? '');
   const digitsSchema = z.string().length(CODE_DIGIT_COUNT, t('account.codeLength'));
   const form = useForm({
     initialValues: { code: '' },
     schema: z.object({ code: z.preprocess((code: string) => code.replace(/\D/g, ''), digitsSchema) }),
-    onSubmit: ({ code }) => verifyCode(device, { challenge, code }),
+    onSubmit: ({ code }) => verifyCode(device, code, language),
   });
   const resend = useAction(async () => {
-    await resendCode(device, { challenge });
+    await resendCode(device);
     showMessage({ text: t('account.codeResent') });
   });
 

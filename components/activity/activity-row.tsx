@@ -8,8 +8,10 @@ import type { Hue } from '@/constants/colors';
 import type { ActivityAction } from '@/domain/records/activity';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordLink } from '@/hooks/use-record-link';
-import { joinDetails } from '@/lib/format';
+import { useStoreQuery } from '@/hooks/use-store-query';
+import { getRoleName, joinDetails } from '@/lib/format';
 import type { LogEntry } from '@/services/store/activity-log';
+import { listRoles } from '@/services/team/team';
 
 /** Values are money unless `formatName` says otherwise. */
 const PRESENTATIONS: Record<
@@ -30,21 +32,44 @@ const PRESENTATIONS: Record<
   expense_changed: { icon: 'wallet', hue: 'yellow' },
   expense_deleted: { icon: 'delete', hue: 'red' },
   vat_rate_changed: { icon: 'percent', hue: 'yellow', formatName: 'formatPercentage' },
+  sale_accepted: { icon: 'cart-check', hue: 'green' },
+  sale_dismissed: { icon: 'cart-remove', hue: 'red' },
+  member_invited: { icon: 'email-fast', hue: 'violet' },
+  invitation_withdrawn: { icon: 'email-remove', hue: 'slate' },
+  member_joined: { icon: 'account-plus', hue: 'green' },
+  member_role_changed: { icon: 'account-edit', hue: 'violet' },
+  member_deactivated: { icon: 'account-off', hue: 'red' },
+  member_reactivated: { icon: 'account-check', hue: 'green' },
+  member_left: { icon: 'account-remove', hue: 'slate' },
+  recovery_code_issued: { icon: 'lifebuoy', hue: 'orange' },
+  role_created: { icon: 'shield-plus', hue: 'violet', formatName: 'formatPercentage' },
+  role_changed: { icon: 'shield-edit', hue: 'violet', formatName: 'formatPercentage' },
 };
+
+function RoleDetails({ roleId, granted = [], revoked = [] }: NonNullable<LogEntry['details']>): ReactNode {
+  const { t } = useTranslation();
+  const role = useStoreQuery(listRoles).data?.find(({ id }) => id === roleId);
+  const text = joinDetails([
+    role && t('activity.role', { role: getRoleName(role, t) }),
+    ...granted.map((permission) => `+ ${t(`team.permissions.${permission}`)}`),
+    ...revoked.map((permission) => `− ${t(`team.permissions.${permission}`)}`),
+  ]);
+  return <Text variant="hint">{text}</Text>;
+}
 
 export function ActivityRow({ entry }: { entry: LogEntry }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { icon, hue, formatName = 'formatMoney' } = PRESENTATIONS[entry.action];
   const formatValue = formatter[formatName];
-  const { oldValue, newValue, note } = entry;
+  const { oldValue, newValue, note, details } = entry;
   return (
     <ListRow
       badge={{ icon, hue }}
       title={joinDetails([t(`activity.actions.${entry.action}`), entry.summary])}
       detail={joinDetails([entry.userName, formatter.formatShortDateTime(entry.at)])}
       onPress={useRecordLink({ type: entry.entityType, id: entry.entityId })}
-      footer={note !== null && <Text variant="hint">{note}</Text>}
+      footer={details ? <RoleDetails {...details} /> : note !== null && <Text variant="hint">{note}</Text>}
     >
       {oldValue !== null && <Amount color="secondaryText">{formatValue(oldValue)}</Amount>}
       {newValue !== null && <Amount>{(oldValue === null ? '' : '→ ') + formatValue(newValue)}</Amount>}

@@ -10,7 +10,9 @@ import { Input, type InputProps } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
 import { CURRENCIES } from '@/domain/currencies';
+import { LIMITS } from '@/domain/limits';
 import { useWorkspace } from '@/providers/store-provider';
+import { PIN_DIGIT_COUNT } from '@/services/account/unlock-secrets';
 
 const MAX_SUGGESTION_COUNT = 20;
 /** A modal takes the focus while it opens, so a field inside it asks afterwards. */
@@ -95,11 +97,29 @@ export function PasswordField(props: TextFieldProps): ReactNode {
   return (
     <TextField
       secureTextEntry={!isRevealed}
+      autoComplete="current-password"
       autoCapitalize="none"
       autoCorrect={false}
       trailing={toggle}
       {...props}
     />
+  );
+}
+
+export function NewPasswordField(props: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PasswordField
+      hint={t('validation.tooShort', { minimum: LIMITS.minPasswordLength })}
+      autoComplete="new-password"
+      {...props}
+    />
+  );
+}
+
+export function PinField(props: TextFieldProps): ReactNode {
+  return (
+    <TextField secureTextEntry inputMode="numeric" maxLength={PIN_DIGIT_COUNT} selectTextOnFocus {...props} />
   );
 }
 

@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AttentionCard } from '@/components/home/attention-card';
 import { FiguresCard } from '@/components/home/figures-card';
 import { HomeFrame } from '@/components/home/home-frame';
 import { MainTiles } from '@/components/home/main-tiles';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
       {canViewReports ? <FiguresCard period={period} onChangePeriod={setPeriod} /> : <OwnSalesCard />}
       <MainTiles />
       <HistoryNotice />
+      {usePermission('manage_team') && <AttentionCard />}
       {hasSales === false && isHistoryComplete && (
         <Card>
           <EmptyState icon="cart" text={t('home.noSales')} isCompact />

@@ -23,6 +23,7 @@ const SHORTCUTS: { labelKey: ParseKeys; icon: IconName; href: Href; permissions?
   { labelKey: 'counts.title', icon: 'clipboard-check', href: '/counts', permissions: ['stock_count'] },
   { labelKey: 'suppliers.title', icon: 'store', href: '/suppliers', permissions: ['receive_delivery'] },
   { labelKey: 'alerts.title', icon: 'bell', href: '/alerts' },
+  { labelKey: 'team.title', icon: 'badge-account', href: '/team', permissions: ['manage_team'] },
   { labelKey: 'activity.title', icon: 'history', href: '/activity', permissions: ['manage_team'] },
 ];
 

@@ -3,15 +3,18 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, TextInput } from 'react-native';
 
 import { normalizeScannedCode } from '@/domain/barcode';
+import { useIsLocked } from '@/hooks/use-account';
 
 export type KeyboardScannerProps = { onScan: (code: string) => void };
 
 /** A USB or Bluetooth scanner types its code and Enter. A phone delivers keys only to a focused input. */
 export function KeyboardScanner({ onScan }: KeyboardScannerProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
+  const isLocked = useIsLocked();
 
   useFocusEffect(
     useCallback(() => {
+      if (isLocked) return;
       const focusInput = (): void => inputRef.current?.focus();
       focusInput();
       const subscription = Keyboard.addListener('keyboardDidHide', focusInput);
@@ -19,7 +22,7 @@ export function KeyboardScanner({ onScan }: KeyboardScannerProps): ReactNode {
         subscription.remove();
         inputRef.current?.blur();
       };
-    }, []),
+    }, [isLocked]),
   );
 
   return (

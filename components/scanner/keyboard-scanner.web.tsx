@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 
 import type { KeyboardScannerProps } from '@/components/scanner/keyboard-scanner';
 import { normalizeScannedCode } from '@/domain/barcode';
+import { useIsLocked } from '@/hooks/use-account';
 
 /** A scanner types faster than a person. */
 const MAX_KEY_INTERVAL_MS = 120;
@@ -10,10 +11,11 @@ const MIN_CODE_LENGTH = 3;
 
 export function KeyboardScanner({ onScan }: KeyboardScannerProps): ReactNode {
   const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const reportScan = useEffectEvent(onScan);
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || isLocked) return;
     let typedText = '';
     let lastKeyTimeMs = 0;
 
@@ -32,7 +34,7 @@ export function KeyboardScanner({ onScan }: KeyboardScannerProps): ReactNode {
 
     window.addEventListener('keydown', handleKey, true);
     return () => window.removeEventListener('keydown', handleKey, true);
-  }, [isFocused]);
+  }, [isFocused, isLocked]);
 
   return null;
 }

@@ -1,27 +1,27 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountCard, StoreCard } from '@/components/settings/link-cards';
 import { useSyncSummary } from '@/components/sync/sync-badge';
 import { SyncNowButton } from '@/components/sync/sync-now-button';
 import { Button } from '@/components/ui/button';
 import { Card, IntroCard } from '@/components/ui/card';
 import { ChoiceChips } from '@/components/ui/chips';
 import { Column } from '@/components/ui/layout';
-import { LinkRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { LANGUAGES } from '@/domain/language';
+import { formatPhone } from '@/domain/phone';
 import { useAction } from '@/hooks/use-action';
-import { usePermission } from '@/hooks/use-permission';
 import { useSettingsUpdate } from '@/hooks/use-settings-update';
 import { getRoleName } from '@/lib/format';
+import { useAccount } from '@/providers/account-provider';
 import { useConfirmation } from '@/providers/confirmation-provider';
 import { useDeviceSettings } from '@/providers/device-provider';
 import { useLanguage } from '@/providers/language-provider';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
-import { signOutOfStore } from '@/services/account/sign-out';
+import { pushAndSignOut } from '@/services/account/sign-out';
 import { APPEARANCES } from '@/services/device-settings';
 
 function DisplayCard(): ReactNode {
@@ -60,7 +60,7 @@ function SignOutButton(): ReactNode {
   const { t } = useTranslation();
   const { context } = useStoreSession();
   const askConfirmation = useConfirmation();
-  const signingOut = useAction(() => signOutOfStore(context));
+  const signingOut = useAction(() => pushAndSignOut(context));
 
   function confirmSignOut(): void {
     askConfirmation({
@@ -94,24 +94,10 @@ export function MeScreen(): ReactNode {
         title={member.displayName}
         pill={<Pill hue="blue" label={getRoleName(role, t)} />}
       >
-        <Text color="secondaryText">{useDeviceSettings().activeUser?.contact}</Text>
+        <Text color="secondaryText">{formatPhone(useAccount().user.contact)}</Text>
       </IntroCard>
-      {usePermission('settings') && (
-        <Card title={t('settings.title')}>
-          <LinkRow
-            badge={{ icon: 'store-cog', hue: 'blue' }}
-            title={t('settings.store')}
-            detail={t('settings.storeHint')}
-            onPress={() => router.push('/settings/store')}
-          />
-          <LinkRow
-            badge={{ icon: 'star', hue: 'violet' }}
-            title={t('settings.loyalty')}
-            detail={t('settings.loyaltyHint')}
-            onPress={() => router.push('/settings/loyalty')}
-          />
-        </Card>
-      )}
+      <AccountCard />
+      <StoreCard />
       <Card title={t('sync.title')} accessory={<Pill hue={hue} label={label} />}>
         <SyncNowButton />
       </Card>

@@ -5,7 +5,8 @@ import { SelectField, SwitchField } from '@/components/forms/choice-fields';
 import { useFormField } from '@/components/forms/field';
 import { FieldPair } from '@/components/forms/form-layout';
 import { NumberField, TextField } from '@/components/forms/text-field';
-import { TIME_ZONES } from '@/domain/countries';
+import type { Option } from '@/components/ui/chips';
+import { COUNTRY_CODES, OTHER_COUNTRY, TIME_ZONES, type CountryCode } from '@/domain/countries';
 import { CURRENCY_CODES } from '@/domain/currencies';
 
 const TIME_ZONE_OPTIONS = TIME_ZONES.map((value) => ({
@@ -56,5 +57,14 @@ export function RegionFields(): ReactNode {
       <SelectField name="timeZone" label={t('settings.timeZone')} options={TIME_ZONE_OPTIONS} />
       <TextField name="phonePrefix" label={t('settings.phonePrefix')} inputMode="tel" placeholder="+225" />
     </FieldPair>
+  );
+}
+
+export function useCountryOptions(): Option<CountryCode>[] {
+  const { t } = useTranslation();
+  return COUNTRY_CODES.map((value) => ({ value, label: t(`countries.${value}`) })).sort(
+    (left, right) =>
+      Number(left.value === OTHER_COUNTRY) - Number(right.value === OTHER_COUNTRY) ||
+      left.label.localeCompare(right.label),
   );
 }

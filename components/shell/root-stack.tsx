@@ -1,13 +1,15 @@
 import { Stack } from 'expo-router';
 import { use, type ReactNode } from 'react';
 
+import { PasswordGate } from '@/components/lock/password-gate';
 import { ScreenErrorBoundary } from '@/components/shell/screen-error-boundary';
-import { hasAnyPermission, type Permission } from '@/domain/permissions';
+import { meetsRequirement, type AccessRequirement } from '@/domain/team-rules';
+import { AccountProvider } from '@/providers/account-provider';
 import { useDeviceSettings } from '@/providers/device-provider';
 import { WorkspaceProvider } from '@/providers/store-provider';
 
-/** Every route of an open store. Any one of the listed permissions opens it, also through a deep link. */
-export const STORE_ROUTES: Record<string, Permission[] | 'every_member'> = {
+/** Every route of an open store, with who may open it, also through a deep link. */
+export const STORE_ROUTES: Record<string, AccessRequirement> = {
   '(tabs)': 'every_member',
   'sales/create': ['sell'],
   'sales/checkout': ['sell'],
@@ -38,38 +40,56 @@ export const STORE_ROUTES: Record<string, Permission[] | 'every_member'> = {
   'expenses/index': ['manage_expenses', 'view_reports'],
   'expenses/create': ['manage_expenses'],
   'expenses/[expenseId]': ['manage_expenses'],
+  'sales/set-aside': 'owner',
+  'team/index': ['manage_team'],
+  'team/invite': ['manage_team'],
+  'team/[memberId]': ['manage_team'],
+  'team/roles/create': 'owner',
+  'team/roles/[roleId]': ['manage_team'],
+  'settings/security': 'every_member',
+  'settings/delete-store': 'owner',
   'settings/store': ['settings'],
   'settings/loyalty': ['settings'],
 };
 
+function requiresPassword(routeName: string): boolean {
+  return routeName.startsWith('team/') || routeName === 'settings/security';
+}
+
 export function RootStack(): ReactNode {
-  const { activeUser, pendingChallenge } = useDeviceSettings();
-  const permissions = use(WorkspaceProvider)?.role.permissions;
+  const { pendingChallenge } = useDeviceSettings();
+  const account = use(AccountProvider);
+  const role = use(WorkspaceProvider)?.role;
   return (
     <Stack
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <ScreenErrorBoundary>{children}</ScreenErrorBoundary>}
+      screenLayout={({ route, children }) => (
+        <ScreenErrorBoundary>
+          {requiresPassword(route.name) ? <PasswordGate>{children}</PasswordGate> : children}
+        </ScreenErrorBoundary>
+      )}
     >
-      {Object.entries(STORE_ROUTES).map(([name, accepted]) => (
-        <Stack.Protected
-          key={name}
-          guard={
-            permissions !== undefined &&
-            (accepted === 'every_member' || hasAnyPermission(permissions, accepted))
-          }
-        >
+      {Object.entries(STORE_ROUTES).map(([name, requirement]) => (
+        <Stack.Protected key={name} guard={role !== undefined && meetsRequirement(role, requirement)}>
           <Stack.Screen name={name} />
         </Stack.Protected>
       ))}
-      <Stack.Protected guard={activeUser !== null && permissions === undefined}>
+      <Stack.Protected guard={account !== null && !role}>
+        <Stack.Protected guard={account?.stores.length !== 0}>
+          <Stack.Screen name="choose-store" />
+        </Stack.Protected>
         <Stack.Screen name="create-store" />
       </Stack.Protected>
-      <Stack.Protected guard={activeUser === null && pendingChallenge !== null}>
+      <Stack.Protected guard={account === null && pendingChallenge !== null}>
         <Stack.Screen name="verify" />
       </Stack.Protected>
-      <Stack.Protected guard={activeUser === null && pendingChallenge === null}>
+      <Stack.Protected guard={account === null && pendingChallenge === null}>
         <Stack.Screen name="sign-in" />
         <Stack.Screen name="sign-up" />
+        <Stack.Screen name="reset-password" />
+      </Stack.Protected>
+      <Stack.Protected guard={!role}>
+        <Stack.Screen name="join" />
       </Stack.Protected>
     </Stack>
   );

@@ -4,7 +4,6 @@ import { FirstSyncScreen } from '@/components/account/first-sync-screen';
 import { AlertListener } from '@/components/alerts/alert-listener';
 import { StartupScreen } from '@/components/shell/startup-screen';
 import { useStoreQuery } from '@/hooks/use-store-query';
-import { useDeviceSettings } from '@/providers/device-provider';
 import { StoreSessionProvider, useStoreStartup, WorkspaceProvider } from '@/providers/store-provider';
 import { findReadyWorkspace } from '@/services/store/workspace';
 
@@ -20,7 +19,8 @@ function WorkspaceGate({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function OpenStore({
+/** Renders `children` once the store is open and its catalogue is on the device. */
+export function StoreGate({
   storeId,
   userId,
   children,
@@ -35,16 +35,5 @@ function OpenStore({
     <StoreSessionProvider value={session}>
       <WorkspaceGate>{children}</WorkspaceGate>
     </StoreSessionProvider>
-  );
-}
-
-/** While a member is signed in, renders `children` once their store is open and its catalogue is on the device. */
-export function StoreGate({ children }: { children: ReactNode }): ReactNode {
-  const { activeUser, activeStoreId } = useDeviceSettings();
-  if (!activeUser || !activeStoreId) return children;
-  return (
-    <OpenStore key={activeStoreId + activeUser.id} storeId={activeStoreId} userId={activeUser.id}>
-      {children}
-    </OpenStore>
   );
 }

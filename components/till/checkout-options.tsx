@@ -11,9 +11,8 @@ import { LinkRow } from '@/components/ui/list-row';
 import type { Cart } from '@/domain/cart';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { summarizeLines } from '@/lib/sale-rows';
 import { findCustomer } from '@/services/customers/customer-queries';
-
-const SUMMARIZED_LINE_COUNT = 6;
 
 function PointsOption({ customerId }: { customerId: string }): ReactNode {
   const { t } = useTranslation();
@@ -35,14 +34,11 @@ function PointsOption({ customerId }: { customerId: string }): ReactNode {
 
 export function CheckoutOptions({ cart }: { cart: Cart }): ReactNode {
   const { t } = useTranslation();
-  const { formatMoney, formatPercentage, formatQuantity } = useFormatter();
+  const formatter = useFormatter();
+  const { formatMoney, formatPercentage } = formatter;
   const [openSheet, setOpenSheet] = useState<'cart' | 'discount' | { productId: string } | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const formatDiscount = cart.cartDiscountType === 'pct' ? formatPercentage : formatMoney;
-  const linesSummary = cart.lines
-    .slice(0, SUMMARIZED_LINE_COUNT)
-    .map((line) => `${formatQuantity(line.qty)} × ${line.nameSnapshot}`)
-    .join(', ');
 
   return (
     <Card>
@@ -61,7 +57,7 @@ export function CheckoutOptions({ cart }: { cart: Cart }): ReactNode {
       <LinkRow
         badge={{ icon: 'cart', hue: 'blue' }}
         title={t('common.lineCount', { count: cart.lines.length })}
-        detail={linesSummary}
+        detail={summarizeLines(cart.lines, formatter)}
         onPress={() => setOpenSheet('cart')}
       />
       {openSheet === 'discount' && <DiscountSheet onClose={closeSheet} />}

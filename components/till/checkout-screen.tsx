@@ -19,6 +19,7 @@ import {
   buildSaleTerms,
   computeCartTotals,
   computeTender,
+  exceedsDiscountCeiling,
   findCartProblem,
   type CartDraft,
   type Payment,
@@ -43,10 +44,11 @@ function CheckoutForm({
   const localizer = useLocalizer();
   const { t, formatMoney } = localizer;
   const codecs = useNumberCodecs();
-  const { store } = useWorkspace();
+  const { store, role } = useWorkspace();
   const { cart } = draft;
   const totals = computeCartTotals(cart, store);
   const isDiscountTooLarge = findCartProblem(cart, store) === 'cartDiscount';
+  const isAboveCeiling = exceedsDiscountCeiling(cart, store, role.maxDiscountPct);
 
   const cashSchema = moneySchema.min(
     totals.total,
@@ -83,6 +85,14 @@ function CheckoutForm({
                 text={t('till.discountTooLarge', { subtotal: formatMoney(totals.subtotal) })}
               />
             )}
+            {isAboveCeiling && (
+              <Notice
+                hue="red"
+                text={t('till.discountAboveCeiling', {
+                  ceiling: localizer.formatPercentage(role.maxDiscountPct ?? 0),
+                })}
+              />
+            )}
             <Column>
               <ValueRow
                 label={t('till.amountDue')}
@@ -103,7 +113,7 @@ function CheckoutForm({
               <Button
                 label={t('till.confirm')}
                 icon="check"
-                isDisabled={isDiscountTooLarge}
+                isDisabled={isDiscountTooLarge || isAboveCeiling}
                 isBusy={form.isSaving}
                 onPress={form.submit}
               />

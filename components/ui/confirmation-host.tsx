@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/layout';
+import { useIsLocked } from '@/hooks/use-account';
 import { ConfirmationProvider, type Confirmation } from '@/providers/confirmation-provider';
 import { usePalette } from '@/providers/palette-provider';
 
@@ -52,6 +53,8 @@ function ConfirmationDialog({
 
 export function ConfirmationHost({ children }: { children: ReactNode }): ReactNode {
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  // Another member may unlock the app, and must not be able to confirm in this one's name.
+  if (useIsLocked() && confirmation) setConfirmation(null);
   return (
     <ConfirmationProvider value={setConfirmation}>
       {children}

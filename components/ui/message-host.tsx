@@ -8,11 +8,13 @@ import { useCardSurface } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text, useColor } from '@/components/ui/text';
 import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { useIsLocked } from '@/hooks/use-account';
 import { hideMessage, type Message } from '@/providers/messages';
 
 /** It leaves the back button free and lets taps through, except on its own action. */
 function MessageCard({ text, hue = 'green', action }: Message): ReactNode {
   const markColor = useColor(hue);
+  if (useIsLocked()) return null;
   return (
     <View style={styles.position}>
       <Row gap="xs" style={[styles.card, useCardSurface()]}>

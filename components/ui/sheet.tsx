@@ -10,6 +10,7 @@ import { MessageHost } from '@/components/ui/message-host';
 import { screenStyles } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
+import { useIsLocked } from '@/hooks/use-account';
 import { usePalette } from '@/providers/palette-provider';
 
 export type SheetProps = {
@@ -28,6 +29,7 @@ export function Sheet({ title, onClose, footer, contentHeight, children }: Sheet
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      visible={!useIsLocked()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -26,5 +26,6 @@ export function createNodeCapabilities(directory: string, serverUrl: string): Se
     databaseFiles: createNodeDatabaseFiles(directory),
     defaultServerUrl: serverUrl,
     deviceName: 'Node',
+    scryptCost: 2 ** 10,
   };
 }

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 
+import Fastify from 'fastify';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
@@ -14,6 +15,8 @@ export type InboxMessage = {
 
 export type Inbox = {
   smtpUrl: string;
+  /** A value for `SMS_URL`. */
+  smsUrl: string;
   /** Newest first. */
   listMessages: (to?: string) => InboxMessage[];
   getLatestCode: (to: string) => string;
@@ -22,9 +25,23 @@ export type Inbox = {
 
 const MAX_MESSAGE_COUNT = 1000;
 
-/** An SMTP server on loopback that keeps what it receives. */
+/** An SMTP server and an SMS gateway on loopback that keep what they receive. */
 export async function startInbox(onMessage: (message: InboxMessage) => void = () => {}): Promise<Inbox> {
   let messages: InboxMessage[] = [];
+
+  function receiveMessage(to: string, subject: string, text: string): void {
+    const code = /\b(\d{6}|\w{4}-\w{4}-\w{4})\b/.exec(text)?.[0] ?? null;
+    const message = { to, subject, text, code, receivedAt: new Date().toISOString() };
+    messages = [message, ...messages].slice(0, MAX_MESSAGE_COUNT);
+    onMessage(message);
+  }
+
+  const smsGateway = Fastify({ forceCloseConnections: true });
+  smsGateway.get<{ Querystring: { to: string; text: string } }>('/', async ({ query }) =>
+    receiveMessage(query.to, 'SMS', query.text),
+  );
+  const smsGatewayUrl = await smsGateway.listen({ host: '127.0.0.1', port: 0 });
+
   const smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -32,11 +49,7 @@ export async function startInbox(onMessage: (message: InboxMessage) => void = ()
     closeTimeout: 100,
     onData(stream, session, callback) {
       simpleParser(stream).then(({ subject = '', text = '' }) => {
-        const to = session.envelope.rcptTo[0]?.address ?? '';
-        const code = /\b\d{6}\b/.exec(text)?.[0] ?? null;
-        const message = { to, subject, text, code, receivedAt: new Date().toISOString() };
-        messages = [message, ...messages].slice(0, MAX_MESSAGE_COUNT);
-        onMessage(message);
+        receiveMessage(session.envelope.rcptTo[0]?.address ?? '', subject, text);
         callback();
       }, callback);
     },
@@ -48,12 +61,16 @@ export async function startInbox(onMessage: (message: InboxMessage) => void = ()
     messages.filter((message) => !to || message.to === to);
   return {
     smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smsUrl: `${smsGatewayUrl}/?to={to}&text={text}`,
     listMessages,
     getLatestCode(to) {
       const code = listMessages(to)[0]?.code;
       if (!code) throw new Error(`The latest message to ${to} holds no code`);
       return code;
     },
-    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+    async close() {
+      await smsGateway.close();
+      await new Promise<void>((resolve) => smtpServer.close(resolve));
+    },
   };
 }

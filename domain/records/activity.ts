@@ -1,3 +1,4 @@
+import type { Permission } from '@/domain/permissions';
 import type { RecordType } from '@/domain/records/record-types';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
 import type { Timestamp } from '@/domain/time';
@@ -17,6 +18,18 @@ export const ACTIVITY_ACTIONS = [
   'expense_changed',
   'expense_deleted',
   'vat_rate_changed',
+  'sale_accepted',
+  'sale_dismissed',
+  'member_invited',
+  'invitation_withdrawn',
+  'member_joined',
+  'member_role_changed',
+  'member_deactivated',
+  'member_reactivated',
+  'member_left',
+  'recovery_code_issued',
+  'role_created',
+  'role_changed',
 ] as const;
 
 export type ActivityAction = (typeof ACTIVITY_ACTIONS)[number];
@@ -31,6 +44,7 @@ export type ActivityDescription = {
   oldValue: number | null;
   newValue: number | null;
   note: string | null;
+  details: { roleId: string; granted?: Permission[]; revoked?: Permission[] } | null;
 };
 
 /** Its id is the id of the change that it describes. */
@@ -41,7 +55,7 @@ export const activityRecord: RecordDefinition<ActivityEntry> = { group: 'team' }
 export function createActivity(
   action: ActivityAction,
   entity: { type: RecordType; id: string; summary: string },
-  details: Partial<Pick<ActivityDescription, 'oldValue' | 'newValue' | 'note'>> = {},
+  values: Partial<Pick<ActivityDescription, 'oldValue' | 'newValue' | 'note' | 'details'>> = {},
 ): ActivityDescription {
   const { type, id, summary } = entity;
   return {
@@ -52,6 +66,7 @@ export function createActivity(
     oldValue: null,
     newValue: null,
     note: null,
-    ...details,
+    details: null,
+    ...values,
   };
 }

@@ -12,10 +12,17 @@ import { createProductChange, deleteProductChange, updateProductChange } from '@
 import { createProductCostChange } from '@/domain/records/product-cost';
 import { createSaleChange } from '@/domain/records/sale';
 import { voidSaleChange } from '@/domain/records/sale-void';
+import { decideSetAsideSaleChange } from '@/domain/records/set-aside-sale';
 import { createStockAdjustmentChange } from '@/domain/records/stock-adjustment';
 import { validateCountChange } from '@/domain/records/stock-count';
 import { updateStoreChange } from '@/domain/records/store';
 import { createSupplierChange, deleteSupplierChange, updateSupplierChange } from '@/domain/records/supplier';
+import {
+  assignRoleChange,
+  createRoleChange,
+  setMemberActiveChange,
+  updateRoleChange,
+} from '@/domain/records/team';
 import { retireTillChange } from '@/domain/records/till';
 
 export const CHANGE_DEFINITIONS = {
@@ -41,6 +48,11 @@ export const CHANGE_DEFINITIONS = {
   update_expense: updateExpenseChange,
   delete_expense: deleteExpenseChange,
   retire_till: retireTillChange,
+  create_role: createRoleChange,
+  update_role: updateRoleChange,
+  assign_role: assignRoleChange,
+  set_member_active: setMemberActiveChange,
+  decide_set_aside_sale: decideSetAsideSaleChange,
 };
 
 export type ChangeKind = keyof typeof CHANGE_DEFINITIONS;

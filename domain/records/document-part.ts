@@ -19,10 +19,3 @@ export function createPartLinesSchema<Line extends { productId: string }>(
       'Expected one line a productId',
     );
 }
-
-export function splitIntoParts<Line>(lines: Line[]): Line[][] {
-  const size = LIMITS.partLineCount;
-  return Array.from({ length: Math.ceil(lines.length / size) }, (_, index) =>
-    lines.slice(index * size, (index + 1) * size),
-  );
-}

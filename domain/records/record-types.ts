@@ -15,14 +15,24 @@ import {
 } from '@/domain/records/mirrors';
 import { productRecord, type Product } from '@/domain/records/product';
 import { productCostRecord, type ProductCost } from '@/domain/records/product-cost';
-import { saleRecord, setAsideSaleRecord, type Sale, type SetAsideSale } from '@/domain/records/sale';
+import { saleRecord, type Sale } from '@/domain/records/sale';
 import { saleVoidRecord, type SaleVoid } from '@/domain/records/sale-void';
+import { setAsideSaleRecord, type SetAsideSale } from '@/domain/records/set-aside-sale';
 import { stockAdjustmentRecord, type StockAdjustment } from '@/domain/records/stock-adjustment';
 import { stockAlertRecord, type StockAlert } from '@/domain/records/stock-alert';
 import { stockCountRecord, type StockCount } from '@/domain/records/stock-count';
 import { storeRecord, type Store } from '@/domain/records/store';
 import { supplierRecord, type Supplier } from '@/domain/records/supplier';
-import { memberRecord, roleRecord, type Member, type Role } from '@/domain/records/team';
+import {
+  memberContactRecord,
+  type MemberContact,
+  invitationRecord,
+  type Invitation,
+  memberRecord,
+  roleRecord,
+  type Member,
+  type Role,
+} from '@/domain/records/team';
 import { tillRecord, type Till } from '@/domain/records/till';
 import { combineEffects, type Effects } from '@/domain/sync/effects';
 import type { EditableRecord, RecordDefinition } from '@/domain/sync/record';
@@ -47,6 +57,8 @@ export type RecordMap = {
   stockAlert: StockAlert;
   expense: Expense;
   till: Till;
+  memberContact: MemberContact;
+  invitation: Invitation;
   activity: ActivityEntry;
 };
 
@@ -76,6 +88,8 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
   stockAlert: stockAlertRecord,
   expense: expenseRecord,
   till: tillRecord,
+  memberContact: memberContactRecord,
+  invitation: invitationRecord,
   activity: activityRecord,
 };
 

@@ -16,7 +16,6 @@ import {
 } from '@/domain/schemas';
 import { defineCreate } from '@/domain/sync/change-definition';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
-import type { RefusalReason } from '@/domain/sync/refusal';
 import { getBusinessDay } from '@/domain/time';
 
 export const PAYMENT_METHODS = ['cash', 'mobile_money', 'card'] as const;
@@ -61,9 +60,6 @@ export type SaleFields = z.infer<typeof saleFieldsSchema>;
 /** Never edited. `status` and `voidReason` come from its `SaleVoid`. */
 export type Sale = BaseRecord & SaleFields;
 
-/** A well-formed sale that the server may not book. Its id is the sale's id. */
-export type SetAsideSale = BaseRecord & { sale: Sale; reason: RefusalReason };
-
 /** True if the sale's amounts are those that its frozen values produce. */
 export function hasConsistentTotals(sale: SaleFields): boolean {
   if (findTermsProblem(sale)) return false;
@@ -84,8 +80,6 @@ export function hasConsistentTotals(sale: SaleFields): boolean {
 }
 
 export const saleRecord: RecordDefinition<Sale> = { group: 'history', deriveEffects: deriveSaleEffects };
-
-export const setAsideSaleRecord: RecordDefinition<SetAsideSale> = { group: 'history' };
 
 /** It describes no activity: the log reads the sale itself as its entry, which halves an owner's history. */
 export const createSaleChange = defineCreate({

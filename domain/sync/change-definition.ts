@@ -30,7 +30,7 @@ export type ChangeDefinition<Type extends RecordType = RecordType, Data = unknow
   operation: 'create' | 'update';
   schema: z.ZodType<Data>;
   /** The author needs any one of these. */
-  permissions: Permission[];
+  permissions: Permission[] | 'owner';
   /** Money changed hands: the change cannot be discarded, and any member's session may send it. */
   isPayment: boolean;
   getRecordId(change: { id: string; data: Data }): string;
@@ -53,7 +53,7 @@ export function requireRecord<Type extends RecordType>(
 export function defineCreate<Type extends RecordType, Data>(options: {
   recordType: Type;
   schema: z.ZodType<Data>;
-  permissions: Permission[];
+  permissions: Permission[] | 'owner';
   isPayment?: boolean;
   /** Defaults to the change's id. A derived id makes two devices' changes create one record. */
   getRecordId?: (data: Data) => string;
@@ -90,7 +90,8 @@ export function defineUpdate<
 >(options: {
   recordType: Type;
   fieldsSchema: z.ZodType<Fields>;
-  permissions: Permission[];
+  getReference?: (fields: Fields) => RecordKey;
+  permissions: Permission[] | 'owner';
   describeActivity?: (record: RecordMap[Type], previous: RecordMap[Type]) => ActivityDescription | null;
 }): ChangeDefinition<Type, UpdateData<Fields>> {
   return {
@@ -100,7 +101,7 @@ export function defineUpdate<
     permissions: options.permissions,
     isPayment: false,
     getRecordId: (change) => change.data.id,
-    getReference: () => null,
+    getReference: (data) => options.getReference?.(data.fields) ?? null,
     mapTimestamps: (data) => data,
     computeResult(input) {
       const { data, at } = input.change;

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { hasAnyPermission, type Permission } from '@/domain/permissions';
 import type { ActivityEntry } from '@/domain/records/activity';
 import { CHANGE_DEFINITIONS, type ChangeKind } from '@/domain/records/change-kinds';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
@@ -8,6 +7,7 @@ import { idSchema, timestampSchema } from '@/domain/schemas';
 import type { ChangeDefinition, ChangeInput, RecordKey } from '@/domain/sync/change-definition';
 import { createBaseRecord } from '@/domain/sync/record';
 import { RefusalError } from '@/domain/sync/refusal';
+import { meetsRequirement, type RoleAccess } from '@/domain/team-rules';
 
 const changeSchema = z.object({
   id: idSchema,
@@ -39,10 +39,10 @@ export function parseChange(value: unknown): Change {
   return { ...change, data: parseOrRefuse(getChangeDefinition(change.kind).schema, change.data) };
 }
 
-export function assertMayWrite(permissions: readonly Permission[], kind: ChangeKind): void {
-  const accepted = getChangeDefinition(kind).permissions;
-  if (!hasAnyPermission(permissions, accepted)) {
-    throw new RefusalError('permission_denied', `${kind} requires one of: ${accepted.join(', ')}`);
+export function assertMayWrite(role: RoleAccess, kind: ChangeKind): void {
+  const requirement = getChangeDefinition(kind).permissions;
+  if (!meetsRequirement(role, requirement)) {
+    throw new RefusalError('permission_denied', `${kind} requires ${String(requirement)}`);
   }
 }
 

@@ -47,6 +47,8 @@ export const pushResponseSchema = z.object({
 export const pullQuerySchema = syncQuerySchema.extend({
   since: z.string().max(1000).default(''),
   limit: z.coerce.number().int().min(1).max(LIMITS.pullRecordCount).default(LIMITS.pullRecordCount),
+  /** Comma-separated groups that the device has dropped, and whose position in `since` no longer counts. */
+  dropped: z.string().max(200).default(''),
   /** Seconds to hold an empty pull. */
   wait: z.coerce.number().int().min(0).max(LIMITS.pullWaitSeconds).default(0),
 });

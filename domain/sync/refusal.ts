@@ -5,6 +5,7 @@ export const REFUSAL_STATUSES = {
   member_deactivated: 403,
   record_not_found: 404,
   currency_locked: 409,
+  last_owner: 409,
   totals_mismatch: 422,
   currency_mismatch: 409,
 } as const;

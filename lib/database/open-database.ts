@@ -66,3 +66,8 @@ export function openDatabase(
     return { database, wasReplaced };
   });
 }
+
+export async function deleteDatabase(capabilities: ServiceCapabilities, name: string): Promise<void> {
+  await capabilities.databaseFiles.deleteFile(name);
+  await capabilities.secrets.deleteSecret(getKeyName(name));
+}

@@ -18,6 +18,7 @@ import {
 import { customers, sales, saleVoids, setAsideSales } from '@/lib/database/schema/sales';
 import { stockCounts, productCosts, products, stockAdjustments } from '@/lib/database/schema/stock';
 import { tills, activityEntries, members, roles, stores } from '@/lib/database/schema/store';
+import { memberContacts, invitations } from '@/lib/database/schema/team';
 import { buildSearchText } from '@/lib/database/search';
 
 const DERIVED_COLUMNS = ['foldedName', 'searchText', 'receiptCounter'] as const;
@@ -62,6 +63,8 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   stockAlert: { table: stockAlerts },
   expense: { table: expenses },
   till: { table: tills },
+  memberContact: { table: memberContacts },
+  invitation: { table: invitations },
   activity: { table: activityEntries },
 };
 

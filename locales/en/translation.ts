@@ -11,12 +11,15 @@ import errors from '@/locales/en/errors.json';
 import expenses from '@/locales/en/expenses.json';
 import figures from '@/locales/en/figures.json';
 import home from '@/locales/en/home.json';
+import lock from '@/locales/en/lock.json';
 import periods from '@/locales/en/periods.json';
 import products from '@/locales/en/products.json';
 import receipt from '@/locales/en/receipt.json';
 import reports from '@/locales/en/reports.json';
 import sales from '@/locales/en/sales.json';
 import scanner from '@/locales/en/scanner.json';
+import security from '@/locales/en/security.json';
+import setAside from '@/locales/en/setAside.json';
 import settings from '@/locales/en/settings.json';
 import stock from '@/locales/en/stock.json';
 import suppliers from '@/locales/en/suppliers.json';
@@ -40,12 +43,15 @@ export const en = {
   expenses,
   figures,
   home,
+  lock,
   periods,
   products,
   receipt,
   reports,
   sales,
   scanner,
+  security,
+  setAside,
   settings,
   stock,
   suppliers,

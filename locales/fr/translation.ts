@@ -12,12 +12,15 @@ import errors from '@/locales/fr/errors.json';
 import expenses from '@/locales/fr/expenses.json';
 import figures from '@/locales/fr/figures.json';
 import home from '@/locales/fr/home.json';
+import lock from '@/locales/fr/lock.json';
 import periods from '@/locales/fr/periods.json';
 import products from '@/locales/fr/products.json';
 import receipt from '@/locales/fr/receipt.json';
 import reports from '@/locales/fr/reports.json';
 import sales from '@/locales/fr/sales.json';
 import scanner from '@/locales/fr/scanner.json';
+import security from '@/locales/fr/security.json';
+import setAside from '@/locales/fr/setAside.json';
 import settings from '@/locales/fr/settings.json';
 import stock from '@/locales/fr/stock.json';
 import suppliers from '@/locales/fr/suppliers.json';
@@ -41,12 +44,15 @@ export const fr: typeof en = {
   expenses,
   figures,
   home,
+  lock,
   periods,
   products,
   receipt,
   reports,
   sales,
   scanner,
+  security,
+  setAside,
   settings,
   stock,
   suppliers,

@@ -4,23 +4,27 @@ import {
   CODE_DIGIT_COUNT,
   CODE_LIFETIME_MINUTES,
   type Challenge,
-  type VerifyRequest,
+  type RequestBody,
 } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
-import { composeCodeMail, composeExistingAccountMail } from '@/server/auth/code-mail';
+import { HOUR_MS, limitGuesses } from '@/server/auth/attempt-limits';
 import { generateCode, generateToken, hashSecret } from '@/server/auth/secrets';
 import type { ServerContext } from '@/server/context';
 import { challenges } from '@/server/database/schema/accounts';
+import { sendMessage } from '@/server/messaging/send-message';
+import { composeCodeMessage, composeExistingAccountMessage } from '@/server/messaging/texts';
 
 const MAX_ATTEMPT_COUNT = 5;
 const MAX_RESEND_COUNT = 3;
+/** Across all of a contact's challenges, so that asking for a new code gives no further guesses. */
+const CODE_LIMIT = { name: 'code', maxCount: 10, windowMs: HOUR_MS };
 
 type ChallengeRow = typeof challenges.$inferSelect;
 
 export type ChallengeSubject = Pick<
   ChallengeRow,
-  'purpose' | 'contact' | 'language' | 'displayName' | 'passwordHash'
+  'purpose' | 'contact' | 'scope' | 'language' | 'displayName' | 'passwordHash'
 >;
 
 /** The token is stored only as a hash, so a copy of the database is not enough to brute-force the code. */
@@ -52,13 +56,9 @@ function createExpiryError(): ApiError {
 async function deliverCode(context: ServerContext, subject: ChallengeSubject, code: string): Promise<void> {
   const content =
     subject.purpose === 'duplicate_sign_up'
-      ? composeExistingAccountMail(subject.language)
-      : composeCodeMail(code, subject.language);
-  try {
-    await context.mailSender.sendMail({ to: subject.contact, ...content });
-  } catch (cause) {
-    throw new ApiError('delivery_failed', 'The code could not be sent to contact', { cause });
-  }
+      ? composeExistingAccountMessage(subject.language)
+      : composeCodeMessage(code, subject.language);
+  await sendMessage(context, subject, content);
 }
 
 export async function startChallenge(context: ServerContext, subject: ChallengeSubject): Promise<Challenge> {
@@ -87,7 +87,7 @@ export async function resendCode(context: ServerContext, token: string): Promise
 
 export async function consumeChallenge(
   context: ServerContext,
-  request: VerifyRequest,
+  request: RequestBody<'/auth/verify'>,
 ): Promise<ChallengeSubject> {
   // The attempt is counted before the comparison, so concurrent guesses cannot exceed the limit.
   const [challenge] = await context.database
@@ -96,7 +96,8 @@ export async function consumeChallenge(
     .where(matchUsableChallenge(context, request.challenge))
     .returning();
   if (!challenge) throw createExpiryError();
-  if (challenge.codeHash !== hashCode(request.challenge, request.code)) {
+  const checkCode = (): boolean => challenge.codeHash === hashCode(request.challenge, request.code);
+  if (!(await limitGuesses(context, CODE_LIMIT, challenge, checkCode))) {
     throw new ApiError('invalid_code', 'code does not match the challenge');
   }
 

@@ -1,13 +1,14 @@
 import { and, eq, isNull, lt, lte, ne, type SQL } from 'drizzle-orm';
 
-import type { TokenPair } from '@/domain/account/protocol';
+import type { Client, TokenPair } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
+import { HOUR_MS } from '@/server/auth/attempt-limits';
 import { generateToken, hashSecret } from '@/server/auth/secrets';
 import type { ServerContext } from '@/server/context';
-import { sessions, tokenPairs } from '@/server/database/schema/accounts';
+import { knownDevices, sessions, tokenPairs } from '@/server/database/schema/accounts';
 
-const HOUR_MS = 3_600_000;
+const LAST_SEEN_PRECISION_MS = 120_000;
 const SESSION_TOKEN_LIFETIME_MS = HOUR_MS;
 const REFRESH_TOKEN_LIFETIME_MS = 90 * 24 * HOUR_MS;
 /** A superseded refresh token that arrives within this time is a delayed request, not a stolen token. */
@@ -15,7 +16,7 @@ const SUPERSEDED_GRACE_MS = HOUR_MS;
 
 export type Session = { id: string; userId: string };
 
-type IssuedPair = typeof tokenPairs.$inferSelect & { userId: string };
+type IssuedPair = typeof tokenPairs.$inferSelect & { userId: string; lastSeenAt: Timestamp };
 
 function createAuthenticationError(tokenName: string): ApiError {
   return new ApiError('unauthenticated', `${tokenName} is missing, expired or revoked`);
@@ -43,11 +44,11 @@ async function issueTokenPair(
 
 async function findTokenPair(context: ServerContext, condition: SQL): Promise<IssuedPair | null> {
   const [row] = await context.database
-    .select({ pair: tokenPairs, userId: sessions.userId })
+    .select({ pair: tokenPairs, userId: sessions.userId, lastSeenAt: sessions.lastSeenAt })
     .from(tokenPairs)
     .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
     .where(condition);
-  return row ? { ...row.pair, userId: row.userId } : null;
+  return row ? { ...row.pair, userId: row.userId, lastSeenAt: row.lastSeenAt } : null;
 }
 
 /** Earlier pairs stay valid until `pair` is first used, because the reply that carried it may have been lost. */
@@ -76,11 +77,30 @@ async function recordFirstUse(context: ServerContext, pair: IssuedPair): Promise
     .where(and(isSameSession, lt(tokenPairs.issuedAt, formatTimestamp(nowMs - REFRESH_TOKEN_LIFETIME_MS))));
 }
 
-export async function startSession(context: ServerContext, userId: string): Promise<TokenPair> {
+export async function startSession(
+  context: ServerContext,
+  userId: string,
+  { deviceName, deviceKey }: Client,
+): Promise<TokenPair> {
   const id = crypto.randomUUID();
-  const createdAt = formatTimestamp(context.clock.getTimeMs());
-  await context.database.insert(sessions).values({ id, userId, createdAt });
+  const lastSeenAt = formatTimestamp(context.clock.getTimeMs());
+  await context.database.insert(sessions).values({ id, userId, deviceName, lastSeenAt });
+  if (deviceKey)
+    await context.database
+      .insert(knownDevices)
+      .values({ userId, keyHash: hashSecret(deviceKey) })
+      .onConflictDoNothing();
   return issueTokenPair(context, id, 0);
+}
+
+export async function endUserSessions(
+  context: ServerContext,
+  userId: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await context.database
+    .delete(sessions)
+    .where(and(eq(sessions.userId, userId), keptSessionId ? ne(sessions.id, keptSessionId) : undefined));
 }
 
 export async function endSession(context: ServerContext, sessionId: string): Promise<void> {
@@ -97,6 +117,10 @@ export async function authenticateRequest(
     throw createAuthenticationError('The bearer token');
   }
   await recordFirstUse(context, pair);
+  if (isOlderThan(context, pair.lastSeenAt, LAST_SEEN_PRECISION_MS)) {
+    const lastSeenAt = formatTimestamp(context.clock.getTimeMs());
+    await context.database.update(sessions).set({ lastSeenAt }).where(eq(sessions.id, pair.sessionId));
+  }
   return { id: pair.sessionId, userId: pair.userId };
 }
 

@@ -18,7 +18,7 @@ export async function serveWebApp(scope: FastifyInstance, options: { webDirector
   });
   await scope.register(staticFiles, { root: options.webDirectory, wildcard: false, preCompressed: true });
 
-  scope.get('/*', (request, reply) => {
+  scope.get('/*', { schema: { hide: true } }, (request, reply) => {
     const isNavigation = request.headers.accept?.includes('text/html');
     if (!isNavigation) throw new ApiError('not_found', 'No route or file matches the URL');
     return reply.sendFile('index.html');

@@ -1,26 +1,31 @@
-import type { CreateStoreRequest, Membership } from '@/domain/account/protocol';
+import type { Membership, RequestBody } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
 import { getDefaultLoyaltyRules } from '@/domain/loyalty';
 import { PRESET_PERMISSIONS, ROLE_PRESETS } from '@/domain/permissions';
 import { createBaseRecord } from '@/domain/sync/record';
+import { countAttempt, DAY_MS } from '@/server/auth/attempt-limits';
+import type { Session } from '@/server/auth/sessions';
 import { getUser } from '@/server/auth/users';
 import type { ServerContext } from '@/server/context';
 import { storeCounters } from '@/server/database/schema/sync';
 import { listMemberships } from '@/server/stores/memberships';
-import { writeToStore } from '@/server/sync/store-writer';
+import { loadRecord, writeToStore } from '@/server/sync/store-writer';
+import { addMember } from '@/server/team/members';
+
+const CREATION_LIMIT = { name: 'store_creation', maxCount: 30, windowMs: DAY_MS };
 
 export async function createStore(
   context: ServerContext,
-  userId: string,
-  request: CreateStoreRequest,
+  { userId }: Session,
+  request: RequestBody<'/stores'>,
 ): Promise<Membership> {
   const { id: storeId, ...setup } = request;
-  const { displayName } = await getUser(context, userId);
+  const user = await getUser(context, userId);
+  await countAttempt(context, CREATION_LIMIT, { contact: user.contact, scope: '' });
   await context.database.insert(storeCounters).values({ storeId }).onConflictDoNothing();
 
   await writeToStore(context, storeId, async (writer) => {
-    await writer.preloadRecords([{ type: 'store', id: storeId }]);
-    if (writer.findRecord({ type: 'store', id: storeId })) return;
+    if (await loadRecord(writer, { type: 'store', id: storeId })) return;
 
     const at = writer.issueTimestamp();
     writer.saveRecord('store', {
@@ -40,16 +45,11 @@ export async function createStore(
         name: preset,
         preset,
         permissions: PRESET_PERMISSIONS[preset],
+        maxDiscountPct: null,
         fieldStamps: {},
       });
     }
-    writer.saveRecord('member', {
-      ...createBaseRecord(userId, storeId, userId, at),
-      userId,
-      displayName,
-      roleId: ownerRoleId,
-      active: true,
-    });
+    addMember(writer, user, ownerRoleId);
   });
 
   const memberships = await listMemberships(context, userId);

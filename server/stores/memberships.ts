@@ -1,20 +1,19 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import type { Membership } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
-import type { Permission } from '@/domain/permissions';
 import type { SyncQuery } from '@/domain/sync/protocol';
+import { isOwner, type RoleAccess } from '@/domain/team-rules';
 import type { Session } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/database/connection';
-import { members, roles, sessionDevices, stores } from '@/server/database/schema/stores';
+import { deletedStores, members, roles, sessionDevices, stores } from '@/server/database/schema/stores';
 
 /** What a session may do in one store. */
-export type StoreAccess = {
+export type StoreAccess = RoleAccess & {
   storeId: string;
   userId: string;
   active: boolean;
-  permissions: Permission[];
   /** Null until the session calls `POST /devices` for the store. */
   deviceId: string | null;
 };
@@ -32,12 +31,28 @@ export async function listMemberships(context: ServerContext, userId: string): P
       displayName: members.displayName,
       roleId: members.roleId,
       permissions: roles.permissions,
+      isOwner: sql<boolean>`${roles.preset} IS NOT DISTINCT FROM 'owner'`,
     })
     .from(members)
     .innerJoin(roles, isMemberRole)
     .innerJoin(stores, eq(stores.storeId, members.storeId))
     .where(and(eq(members.userId, userId), eq(members.active, true)))
     .orderBy(members.createdAt);
+}
+
+/** Includes the stores in which the user is deactivated. */
+export async function listStoreIds(queryable: Queryable, userId: string): Promise<string[]> {
+  const rows = await queryable
+    .select({ storeId: members.storeId })
+    .from(members)
+    .where(eq(members.userId, userId));
+  return rows.map((row) => row.storeId);
+}
+
+export async function explainMissingAccess(queryable: Queryable, storeId: string): Promise<ApiError> {
+  const isDeleted = (await queryable.$count(deletedStores, eq(deletedStores.storeId, storeId))) > 0;
+  if (isDeleted) return new ApiError('store_deleted', `Store ${storeId} was deleted`);
+  return new ApiError('not_a_member', `The account is not a member of store ${storeId}`);
 }
 
 /** Also succeeds for a deactivated member, who may still hand in sales. */
@@ -47,7 +62,12 @@ export async function getStoreAccess(
   storeId: string,
 ): Promise<StoreAccess> {
   const [row] = await queryable
-    .select({ active: members.active, permissions: roles.permissions, deviceId: sessionDevices.deviceId })
+    .select({
+      active: members.active,
+      preset: roles.preset,
+      permissions: roles.permissions,
+      deviceId: sessionDevices.deviceId,
+    })
     .from(members)
     .innerJoin(roles, isMemberRole)
     .leftJoin(
@@ -55,13 +75,19 @@ export async function getStoreAccess(
       and(eq(sessionDevices.storeId, members.storeId), eq(sessionDevices.sessionId, session.id)),
     )
     .where(and(eq(members.storeId, storeId), eq(members.id, session.userId)));
-  if (!row) throw new ApiError('not_a_member', `The account is not a member of store ${storeId}`);
+  if (!row) throw await explainMissingAccess(queryable, storeId);
   return { ...row, storeId, userId: session.userId };
 }
 
 export function assertActive(access: StoreAccess): void {
   if (!access.active)
     throw new ApiError('member_deactivated', `The member is deactivated in store ${access.storeId}`);
+}
+
+export function assertOwner(access: StoreAccess): void {
+  assertActive(access);
+  if (!isOwner(access))
+    throw new ApiError('permission_denied', `The account does not own store ${access.storeId}`);
 }
 
 export async function getDeviceAccess(

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { v5 as deriveUuid } from 'uuid';
 
-import type { DeviceRegistration, RegisterDeviceRequest } from '@/domain/account/protocol';
+import type { RequestBody, ResponseBody } from '@/domain/account/protocol';
 import type { Till } from '@/domain/records/till';
 import { requireRecord } from '@/domain/sync/change-definition';
 import { pickChangedFields } from '@/domain/sync/field-merge';
@@ -35,8 +35,8 @@ async function generateReceiptPrefix(writer: StoreWriter): Promise<string> {
 export function registerDevice(
   context: ServerContext,
   session: Session,
-  request: RegisterDeviceRequest,
-): Promise<DeviceRegistration> {
+  request: RequestBody<'/devices'>,
+): Promise<ResponseBody<'/devices'>> {
   const { storeId, name, pushToken, state } = request;
   // Other members see device ids. Deriving the id from a secret keeps them from registering under it.
   const deviceId = deriveUuid(request.installationKey, DEVICE_ID_NAMESPACE);

@@ -9,11 +9,11 @@ import { pullPage } from '@/server/sync/pull';
  */
 export async function pullOrWait(
   context: ServerContext,
-  authenticate: () => Promise<Session>,
+  session: Session,
+  reauthenticate: () => Promise<Session>,
   query: PullQuery,
   signal: AbortSignal,
 ): Promise<PullResponse> {
-  const session = await authenticate();
   let endWait = (): void => {};
   const waitEnded = new Promise<void>((resolve) => (endWait = resolve));
   // The listener is added before the first read, so that a change between the two is not missed.
@@ -25,7 +25,7 @@ export async function pullOrWait(
     if (query.wait === 0 || page.cursor !== query.since || signal.aborted) return page;
     await waitEnded;
     // The session may have been revoked during the wait.
-    return signal.aborted ? page : await pullPage(context, await authenticate(), query);
+    return signal.aborted ? page : await pullPage(context, await reauthenticate(), query);
   } finally {
     removeListener();
     clearTimeout(timer);

@@ -52,6 +52,8 @@ async function readPage(
   if (!counter) throw new Error(`Store ${query.storeId} has no counter`);
 
   const cursor = decodeCursor(query.since);
+  for (const group of RECORD_GROUPS.filter((name) => query.dropped.split(',').includes(name)))
+    delete cursor[group];
   const content: PageContent = { records: {}, balances: [], acknowledgements: [] };
   let rowBudget = query.limit;
   let hasMore = false;

@@ -58,7 +58,7 @@ function assertAuthorized(sender: DeviceAccess, change: Change): void {
     throw new RefusalError('author_mismatch', `authorId ${change.authorId} is not the session's user`);
   }
   if (!sender.active) throw new RefusalError('member_deactivated', `Member ${sender.userId} is deactivated`);
-  assertMayWrite(sender.permissions, change.kind);
+  assertMayWrite(sender, change.kind);
 }
 
 async function acceptChange(

@@ -9,10 +9,11 @@ import {
   createDeliveryRules,
   createSupplierRules,
 } from '@/server/purchasing/purchasing-rules';
-import { createSaleRules } from '@/server/sales/sale-rules';
+import { createSaleRules, createSetAsideRules } from '@/server/sales/sale-rules';
 import type { DeviceAccess } from '@/server/stores/memberships';
 import { createStoreRules } from '@/server/stores/store-rules';
 import type { StoreWriter } from '@/server/sync/store-writer';
+import { createMemberRules, ROLE_RULES } from '@/server/team/members';
 
 export type RuleInput<Type extends RecordType> = {
   /** The change as it was sent, before the server clamped its timestamp. */
@@ -37,6 +38,9 @@ export type RuleSet = { [Type in RecordType]?: RecordRules<Type> };
 export function createRuleSet(writer: StoreWriter, sender: DeviceAccess): RuleSet {
   return {
     store: createStoreRules(writer),
+    role: ROLE_RULES,
+    member: createMemberRules(writer, sender),
+    setAsideSale: createSetAsideRules(writer),
     product: createProductRules(writer),
     customer: createCustomerRules(writer),
     sale: createSaleRules(writer, sender),

@@ -22,6 +22,7 @@ import {
   stockAdjustments,
 } from '@/server/database/schema/stock';
 import { tills, activityEntries, members, roles, stores } from '@/server/database/schema/stores';
+import { memberContacts, invitations } from '@/server/database/schema/team';
 
 type RecordTable<StoredRecord> = {
   table: PgTable &
@@ -52,6 +53,8 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   stockAlert: { table: stockAlerts },
   expense: { table: expenses },
   till: { table: tills },
+  memberContact: { table: memberContacts },
+  invitation: { table: invitations },
   activity: { table: activityEntries },
 };
 

@@ -3,12 +3,15 @@ import { LIMITS } from '@/domain/limits';
 import {
   PROTOCOL_VERSION,
   pullQuerySchema,
+  pullResponseSchema,
+  pushResponseSchema,
   pushRequestSchema,
   syncQuerySchema,
 } from '@/domain/sync/protocol';
 import { authenticateRequest } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
 import type { App } from '@/server/http/app-type';
+import { BEARER_SECURITY, getSession } from '@/server/http/session-hook';
 import { pullOrWait } from '@/server/sync/held-pull';
 import { pushChanges } from '@/server/sync/push';
 
@@ -27,30 +30,49 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
 
   app.post(
     '/sync/push',
-    { bodyLimit: LIMITS.pushBodyBytes, schema: { querystring: syncQuerySchema, body: pushRequestSchema } },
+    {
+      bodyLimit: LIMITS.pushBodyBytes,
+      schema: {
+        querystring: syncQuerySchema,
+        body: pushRequestSchema,
+        response: { 200: pushResponseSchema },
+        security: BEARER_SECURITY,
+      },
+    },
     async (request) => {
       assertProtocolVersion(request.query.protocol);
-      const session = await authenticateRequest(context, request);
-      return pushChanges(context, session, request.query, request.body);
+
+      return pushChanges(context, getSession(request), request.query, request.body);
     },
   );
 
-  app.get('/sync/pull', { schema: { querystring: pullQuerySchema } }, async (request, reply) => {
-    assertProtocolVersion(request.query.protocol);
-    const controller = new AbortController();
-    heldPulls.add(controller);
-    reply.raw.on('close', () => controller.abort());
-    try {
-      return await pullOrWait(
-        context,
-        () => authenticateRequest(context, request),
-        request.query,
-        controller.signal,
-      );
-    } finally {
-      heldPulls.delete(controller);
-      // A keep-alive connection that became idle after shutdown began would delay it until its timeout.
-      if (controller.signal.aborted) reply.header('connection', 'close');
-    }
-  });
+  app.get(
+    '/sync/pull',
+    {
+      schema: {
+        querystring: pullQuerySchema,
+        response: { 200: pullResponseSchema },
+        security: BEARER_SECURITY,
+      },
+    },
+    async (request, reply) => {
+      assertProtocolVersion(request.query.protocol);
+      const controller = new AbortController();
+      heldPulls.add(controller);
+      reply.raw.on('close', () => controller.abort());
+      try {
+        return await pullOrWait(
+          context,
+          getSession(request),
+          () => authenticateRequest(context, request),
+          request.query,
+          controller.signal,
+        );
+      } finally {
+        heldPulls.delete(controller);
+        // A keep-alive connection that became idle after shutdown began would delay it until its timeout.
+        if (controller.signal.aborted) reply.header('connection', 'close');
+      }
+    },
+  );
 }

@@ -1,6 +1,5 @@
 import { eq } from 'drizzle-orm';
 
-import { ApiError } from '@/domain/api-error';
 import {
   deriveEffects,
   RECORD_DEFINITIONS,
@@ -8,6 +7,7 @@ import {
   type RecordType,
 } from '@/domain/records/record-types';
 import { serializeBalanceKey, type BalanceChange } from '@/domain/sync/balances';
+import type { RecordKey } from '@/domain/sync/change-definition';
 import { combineEffects } from '@/domain/sync/effects';
 import { createRecordCache, type RecordCache } from '@/domain/sync/record-cache';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
@@ -15,6 +15,7 @@ import type { ServerContext } from '@/server/context';
 import { isAnyOf } from '@/server/database/bulk-write';
 import type { Transaction } from '@/server/database/connection';
 import { storeCounters } from '@/server/database/schema/sync';
+import { explainMissingAccess } from '@/server/stores/memberships';
 import { applyEffects } from '@/server/sync/balances';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/server/sync/record-tables';
 
@@ -90,6 +91,14 @@ function createStoreWriter(
   };
 }
 
+export async function loadRecord<Type extends RecordType>(
+  writer: StoreWriter,
+  key: RecordKey<Type>,
+): Promise<RecordMap[Type] | null> {
+  await writer.preloadRecords([key]);
+  return writer.findRecord(key);
+}
+
 /** Runs `write` in a transaction that holds the store's counter lock, then wakes the store's held pulls. */
 export async function writeToStore<Result>(
   context: ServerContext,
@@ -100,7 +109,7 @@ export async function writeToStore<Result>(
   const afterCommitTasks: AfterCommitTask[] = [];
   const outcome = await context.database.transaction(async (transaction) => {
     const [counter] = await transaction.select().from(storeCounters).where(isStoreCounter).for('update');
-    if (!counter) throw new ApiError('not_a_member', `The account is not a member of store ${storeId}`);
+    if (!counter) throw await explainMissingAccess(transaction, storeId);
 
     const initialVersion = counter.version;
     const writer = createStoreWriter(context, transaction, counter, afterCommitTasks);

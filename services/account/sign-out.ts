@@ -1,8 +1,9 @@
-import { successSchema } from '@/domain/account/protocol';
 import { sumValues } from '@/domain/money';
-import { callApiAsUser, deleteTokens } from '@/services/account/session';
-import type { DeviceContext, StoreContext } from '@/services/context';
-import { getStoreDatabase } from '@/services/device';
+import { callSessionRoute } from '@/services/account/api';
+import { deleteTokens } from '@/services/account/session';
+import { deleteUnlockSecrets } from '@/services/account/unlock-secrets';
+import type { DeviceContext, StoreContext, UserContext } from '@/services/context';
+import { getStoreDatabase, listLocalStoreIds, openStore } from '@/services/device';
 import { getDeviceSettings, updateDeviceSettings, type SignInNotice } from '@/services/device-settings';
 import { countUnsyncedChanges } from '@/services/sync/outbox';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
@@ -15,37 +16,50 @@ const SIGN_OUT_TIMEOUT_MS = 5000;
 export async function signOut(
   device: DeviceContext,
   userId: string,
-  notice: SignInNotice | null = null,
+  signInNotice: SignInNotice | null = null,
 ): Promise<void> {
-  await callApiAsUser(device, userId, {
-    method: 'POST',
-    path: '/auth/sign-out',
-    body: {},
-    responseSchema: successSchema,
-    timeoutMs: SIGN_OUT_TIMEOUT_MS,
-  }).catch(() => undefined);
+  await callSessionRoute({ ...device, userId }, '/auth/sign-out', {}, SIGN_OUT_TIMEOUT_MS).catch(
+    () => undefined,
+  );
   await deleteTokens(device, userId);
-  await updateDeviceSettings(device, { activeUser: null, signInNotice: notice });
+  await deleteUnlockSecrets(device, userId);
+  await updateDeviceSettings(device, ({ accounts, activeUserId, biometricEnrollment }) => ({
+    accounts: accounts.filter((account) => account.user.id !== userId),
+    activeUserId: activeUserId === userId ? null : activeUserId,
+    biometricEnrollment: biometricEnrollment?.userId === userId ? null : biometricEnrollment,
+    signInNotice,
+  }));
 }
 
-async function flushOutbox(context: StoreContext): Promise<void> {
+/** Pushes the outbox and, if that empties it, tells the other devices that this till holds nothing more. */
+export async function flushOutbox(context: StoreContext): Promise<void> {
   await pushOutbox(context, createPushLimit());
   if (!(await hasPendingChanges(context)))
     await registerDevice(context, context.userId, { state: 'retired' });
 }
 
-/** Pushes the outbox first if it can. What it cannot push stays in the store's database for the next sign-in. */
-export async function signOutOfStore(
-  context: StoreContext,
+/** The user's stores that have a database on this device. */
+export async function openUserStores(context: UserContext): Promise<StoreContext[]> {
+  const account = (await getDeviceSettings(context)).accounts.find(({ user }) => user.id === context.userId);
+  const isOwnStore = (storeId: string): boolean =>
+    account?.activeStoreId === storeId || account?.stores.some((store) => store.storeId === storeId) === true;
+  const storeIds = (await listLocalStoreIds(context)).filter(isOwnStore);
+  return Promise.all(storeIds.map((storeId) => openStore(context, storeId, context.userId)));
+}
+
+/** What cannot be pushed stays in its store's database for the next sign-in. */
+export async function pushAndSignOut(
+  context: UserContext,
   notice: SignInNotice | null = null,
 ): Promise<void> {
-  await flushOutbox(context).catch(() => undefined);
+  await Promise.allSettled((await openUserStores(context)).map(flushOutbox));
   await signOut(context, context.userId, notice);
 }
 
 export async function countUnsyncedOnDevice(device: DeviceContext): Promise<number> {
-  const { storeIds } = await getDeviceSettings(device);
-  const databases = await Promise.all(storeIds.map((storeId) => getStoreDatabase(device, storeId)));
+  const databases = await Promise.all(
+    (await listLocalStoreIds(device)).map((storeId) => getStoreDatabase(device, storeId)),
+  );
   const counts = await Promise.all(databases.map((database) => countUnsyncedChanges({ database })));
   return sumValues(counts.map((count) => count.pendingCount + count.errorCount));
 }

@@ -42,7 +42,7 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
   let clock: ClockState = state;
 
   const changes = drafts.map((draft) => {
-    assertMayWrite(role.permissions, draft.kind);
+    assertMayWrite(role, draft.kind);
     clock = advanceClock(clock, context.clock.getTimeMs());
     const id = draft.id ?? generateId(context);
     return parseChange({ ...draft, id, authorId: userId, at: formatTimestamp(clock.lastStampMs) });

@@ -1,4 +1,11 @@
-import { buildSaleFields, findCartProblem, type Cart, type CartDraft, type Payment } from '@/domain/cart';
+import {
+  buildSaleFields,
+  exceedsDiscountCeiling,
+  findCartProblem,
+  type Cart,
+  type CartDraft,
+  type Payment,
+} from '@/domain/cart';
 import { formatReceiptNumber } from '@/domain/receipt-number';
 import type { Store } from '@/domain/records/store';
 import { canRedeemPoints } from '@/domain/sale-totals';
@@ -10,7 +17,7 @@ import { runInTransaction, type StoreContext } from '@/services/context';
 import { findCustomer } from '@/services/customers/customer-queries';
 import { deleteDraft } from '@/services/drafts';
 import { commitChanges } from '@/services/records/commit-changes';
-import { getStore } from '@/services/store/workspace';
+import { getWorkspace } from '@/services/store/workspace';
 import { getDeviceState, updateDeviceState } from '@/services/sync/device-state';
 
 async function assertValidCart(context: StoreContext, cart: Cart, store: Store): Promise<void> {
@@ -30,9 +37,11 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, paymen
     const [existingSale] = await selectRecords(database, 'sale', [draft.saleId]);
     if (existingSale) return;
 
-    const store = await getStore(context);
+    const { store, role } = await getWorkspace(context);
     if (draft.currency !== store.currency) throw new FieldError('currency', 'out_of_range');
     await assertValidCart(context, draft.cart, store);
+    if (exceedsDiscountCeiling(draft.cart, store, role.maxDiscountPct))
+      throw new FieldError('cartDiscount', 'out_of_range');
 
     const state = await getDeviceState(database);
     if (state.receiptPrefix === null) throw new Error('The device has no receiptPrefix before it registers');

@@ -1,4 +1,5 @@
-import { splitIntoParts } from '@/domain/records/document-part';
+import { splitIntoChunks } from '@/domain/collections';
+import { LIMITS } from '@/domain/limits';
 import { FieldError } from '@/lib/field-error';
 import { generateId } from '@/lib/random';
 import type { StoreContext } from '@/services/context';
@@ -12,7 +13,7 @@ export async function commitDocument<Line>(
 ): Promise<string> {
   if (lines.length === 0) throw new FieldError('lines', 'no_lines');
   const documentId = generateId(context);
-  const drafts = splitIntoParts(lines).map((partLines, index) => ({
+  const drafts = splitIntoChunks(lines, LIMITS.partLineCount).map((partLines, index) => ({
     ...buildPart({ documentId, lines: partLines }),
     id: index === 0 ? documentId : generateId(context),
   }));

@@ -5,7 +5,8 @@ import { composeAlertMessage } from '@/services/alerts/alert-announcer';
 import { claimPulledAlerts } from '@/services/alerts/announcements';
 import type { DeviceContext } from '@/services/context';
 import { openStore } from '@/services/device';
-import { getDeviceSettings } from '@/services/device-settings';
+import { findActiveAccount, getDeviceSettings } from '@/services/device-settings';
+import { syncInactiveStores } from '@/services/sync/inactive-stores';
 import { syncOnce } from '@/services/sync/sync-once';
 
 /** One round of sync for the phone's background task, which also runs when no screen is mounted. */
@@ -13,14 +14,16 @@ export async function syncInBackground(
   device: DeviceContext,
   { notifications, listLanguageCodes }: Pick<Capabilities, 'notifications' | 'listLanguageCodes'>,
 ): Promise<void> {
-  const { activeUser, activeStoreId, language } = await getDeviceSettings(device);
-  if (!activeUser || !activeStoreId) return;
-  const context = await openStore(device, activeStoreId, activeUser.id);
+  await syncInactiveStores(device).catch(() => undefined);
+  const settings = await getDeviceSettings(device);
+  const account = findActiveAccount(settings);
+  if (!account?.activeStoreId) return;
+  const context = await openStore(device, account.activeStoreId, account.user.id);
   await syncOnce(context);
 
   // Without permission the alerts stay unclaimed, so the app shows them when it is next opened.
   if (!(await notifications.hasPermission())) return;
   const productNames = await claimPulledAlerts(context);
-  const { t } = createI18n(selectLanguage([language, ...listLanguageCodes()]));
+  const { t } = createI18n(selectLanguage([settings.language, ...listLanguageCodes()]));
   if (productNames.length > 0) await notifications.showNotification(composeAlertMessage(productNames, t));
 }

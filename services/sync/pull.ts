@@ -12,8 +12,9 @@ import { deletePendingEntries, rebuildBalances } from '@/services/records/balanc
 import { reapplyLocalEdits } from '@/services/records/local-edits';
 import { storeRecords } from '@/services/records/store-records';
 import { createAdaptiveLimit, isContentFailure, type AdaptiveLimit } from '@/services/sync/adaptive-limit';
-import { getPullState } from '@/services/sync/device-state';
+import { getPullState, type PullState } from '@/services/sync/device-state';
 import { deleteExpiredChanges, recordAcknowledgements } from '@/services/sync/outcomes';
+import { dropUnreadableGroups } from '@/services/sync/readable-groups';
 import { callSyncRoute } from '@/services/sync/sync-api';
 import { reportTillSynced } from '@/services/sync/till-report';
 
@@ -46,16 +47,16 @@ function deleteIncludedEntries(context: StoreContext, page: PullResponse): Promi
   );
 }
 
-async function applyPage(context: StoreContext, since: string, page: PullResponse): Promise<void> {
+async function applyPage(context: StoreContext, requested: PullState, page: PullResponse): Promise<void> {
   const { database } = context;
   const state = await getPullState(database);
-  if (state.cursor !== since) {
+  if (state.cursor !== requested.cursor || state.droppedGroups.length !== requested.droppedGroups.length) {
     // Another window of the app applied this page first.
     database.reportExternalWrite();
     return;
   }
 
-  if (page.cursor !== since) {
+  if (page.cursor !== state.cursor || state.droppedGroups.length > 0) {
     await recordAcknowledgements(context, page.acknowledgements, page.serverTime);
     for (const type of RECORD_TYPES) {
       const records = page.records[type];
@@ -65,11 +66,16 @@ async function applyPage(context: StoreContext, since: string, page: PullRespons
     await rebuildBalances(database, [...page.balances, ...(await deleteIncludedEntries(context, page))]);
   }
 
+  const pulledGroups = RECORD_TYPES.filter((type) => page.records[type]).map(
+    (type) => RECORD_DEFINITIONS[type].group,
+  );
   const isFirstSyncOfDay = !page.hasMore && state.lastSyncedAt?.slice(0, 10) !== page.serverTime.slice(0, 10);
   if (isFirstSyncOfDay) await deleteExpiredChanges(context, page.serverTime);
   await database.orm.update(pullState).set({
     cursor: page.cursor,
     isCatalogueReady: state.isCatalogueReady || page.catalogueVersion !== null,
+    heldGroups: [...new Set([...state.heldGroups, ...pulledGroups])],
+    droppedGroups: [],
     historyPct: page.historyPct,
     firstSyncedAt: state.firstSyncedAt ?? page.serverTime,
     lastSyncedAt: page.hasMore ? state.lastSyncedAt : page.serverTime,
@@ -82,22 +88,30 @@ export async function pullPage(
   limit: AdaptiveLimit,
   { waitSeconds = 0, signal }: PullOptions = {},
 ): Promise<{ hasMore: boolean }> {
-  const { cursor: since } = await getPullState(context.database);
+  const state = await getPullState(context.database);
   const request = {
     method: 'GET' as const,
     path: '/sync/pull',
-    query: { since, limit: limit.getValue(), wait: waitSeconds },
+    query: {
+      since: state.cursor,
+      limit: limit.getValue(),
+      wait: waitSeconds,
+      ...(state.droppedGroups.length > 0 && { dropped: state.droppedGroups.join() }),
+    },
     responseSchema: pullResponseSchema,
     timeoutMs: DEFAULT_TIMEOUT_MS + waitSeconds * 1000,
     signal,
   };
   try {
     const result = await callSyncRoute(context, context.userId, request, async (transaction, page) => {
-      await applyPage(transaction, since, page);
+      await applyPage(transaction, state, page);
       limit.recordSuccess();
       return { hasMore: page.hasMore };
     });
-    if (!result.hasMore) await reportTillSynced(context);
+    if (!result.hasMore) {
+      await dropUnreadableGroups(context);
+      await reportTillSynced(context);
+    }
     return result;
   } catch (error) {
     if (isContentFailure(error) && !signal?.aborted) limit.recordFailure(limit.getValue());

@@ -1,10 +1,11 @@
-import { deviceRegistrationSchema, type RegisterDeviceRequest } from '@/domain/account/protocol';
+import type { RequestBody } from '@/domain/account/protocol';
 import { hasApiErrorCode } from '@/domain/api-error';
 import { synchronizeClock } from '@/domain/sync/device-clock';
 import { PROTOCOL_VERSION } from '@/domain/sync/protocol';
 import type { Timestamp } from '@/domain/time';
 import type { ApiRequest } from '@/lib/http/api-client';
 import { generateKeyHex } from '@/lib/random';
+import { callSessionRoute } from '@/services/account/api';
 import { callApiAsUser } from '@/services/account/session';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { getDeviceState, updateDeviceState } from '@/services/sync/device-state';
@@ -21,15 +22,11 @@ function getOrCreateInstallationKey(context: StoreContext): Promise<string> {
 export async function registerDevice(
   context: StoreContext,
   userId: string,
-  fields: Pick<RegisterDeviceRequest, 'pushToken' | 'state'> = {},
+  fields: Pick<RequestBody<'/devices'>, 'pushToken' | 'state'> = {},
 ): Promise<string> {
   const installationKey = await getOrCreateInstallationKey(context);
-  const registration = await callApiAsUser(context, userId, {
-    method: 'POST',
-    path: '/devices',
-    body: { storeId: context.storeId, installationKey, name: context.deviceName, ...fields },
-    responseSchema: deviceRegistrationSchema,
-  });
+  const body = { storeId: context.storeId, installationKey, name: context.deviceName, ...fields };
+  const registration = await callSessionRoute({ ...context, userId }, '/devices', body);
   await updateDeviceState(context.database, registration);
   return registration.deviceId;
 }

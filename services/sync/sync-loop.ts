@@ -4,8 +4,9 @@ import type { Unsubscribe } from '@/lib/capabilities';
 import { createEmitter } from '@/lib/emitter';
 import { TransportError } from '@/lib/http/api-client';
 import { hasSession } from '@/services/account/session';
-import { signOutOfStore } from '@/services/account/sign-out';
+import { pushAndSignOut } from '@/services/account/sign-out';
 import type { StoreContext } from '@/services/context';
+import { eraseStore } from '@/services/device';
 import type { SignInNotice } from '@/services/device-settings';
 import { createPullLimit, pullPage } from '@/services/sync/pull';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
@@ -34,6 +35,7 @@ function classifyProblem(error: unknown): SyncProblem {
 }
 
 async function findSignOutNotice(context: StoreContext, error: unknown): Promise<SignInNotice | null> {
+  if (hasApiErrorCode(error, 'store_deleted')) return 'store_deleted';
   if (hasApiErrorCode(error, 'member_deactivated', 'not_a_member')) return 'member_deactivated';
   const hasSessionEnded =
     hasApiErrorCode(error, 'unauthenticated') && !(await hasSession(context, context.userId));
@@ -135,7 +137,8 @@ export function startSyncLoop(context: StoreContext): SyncLoop {
     await activePull?.settled;
     cancelTimer();
     publishStatus(false);
-    if (signOutNotice && !isStopped) await signOutOfStore(context, signOutNotice);
+    if (signOutNotice === 'store_deleted') await eraseStore(context, context.storeId);
+    else if (signOutNotice && !isStopped) await pushAndSignOut(context, signOutNotice);
   }
 
   const subscriptions = [

@@ -28,7 +28,7 @@ test('the code can still be entered after the app was killed', async ({ openDevi
   await device.restartApp();
   await enterCode(device, contact);
 
-  await device.expectText('Your store');
+  await device.expectText('Recovery code');
 });
 
 test('a sale left on the phone at an offline sign-out is announced, and syncs at the next sign-in', async ({

@@ -1,4 +1,4 @@
-import { createStore, enterCode, submitSignUp } from './screens/account';
+import { createStore, signUp } from './screens/account';
 import { getSaleRows, openNotSynced } from './screens/sales';
 import { addProduct, expectStock } from './screens/stock';
 import { confirmSale, fillCart, leaveReceipt, openCheckout, sellForCash } from './screens/till';
@@ -7,7 +7,7 @@ import { createLocators } from './support/locators';
 
 test('check 1: a new store with VAT 18% shows the empty state and zero figures', async ({ openDevice }) => {
   const device = await openDevice();
-  await enterCode(device, await submitSignUp(device));
+  await signUp(device);
   await expect(device.getField('VAT rate')).toHaveValue('18');
 
   await createStore(device);

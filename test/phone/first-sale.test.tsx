@@ -9,12 +9,13 @@ test('a new owner signs up, creates a store, adds a product, sells it and syncs'
   await launchApp('Bienvenue');
   await tapText('Créer un compte');
   await fillField('Votre nom', 'Moussa Traoré');
-  await fillField('E-mail', contact);
+  await fillField('Téléphone ou e-mail', contact);
   await fillField('Mot de passe', 'mangue-verte-77');
   await tapText('Recevoir mon code');
   await screen.findByText('Votre code');
   await fillField('Code à 6 chiffres', (await listCodes(contact))[0]);
   await tapText('Continuer');
+  await tapText('C’est noté');
   await fillField('Nom de la boutique', 'Chez Moussa');
   await tapText('Créer la boutique');
   await tapText('Nouvelle vente');

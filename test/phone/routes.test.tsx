@@ -8,7 +8,15 @@ import { fr } from '@/locales/fr/translation';
 
 import { launchApp, openRoute, signInToSampleShop } from './support/phone-app';
 
-const SIGNED_OUT_ROUTES = ['sign-in', 'sign-up', 'verify', 'create-store'];
+const SIGNED_OUT_ROUTES = [
+  'sign-in',
+  'sign-up',
+  'verify',
+  'create-store',
+  'choose-store',
+  'join',
+  'reset-password',
+];
 
 const storeRoutes = readdirSync('app', { recursive: true })
   .filter((path) => path.endsWith('.tsx') && !/[_+]/.test(path))

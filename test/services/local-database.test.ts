@@ -77,7 +77,7 @@ test('a database whose key is missing is kept aside, and the member signs in and
 
   await device.restart();
 
-  expect(await device.getSettings()).toMatchObject({ activeUser: null, signInNotice: 'storage_replaced' });
+  expect(await device.getSettings()).toMatchObject({ activeUserId: null, signInNotice: 'storage_replaced' });
   expect(await readdir(device.directory)).toContainEqual(expect.stringMatching(/^unreadable-/));
   await device.signIn(device.contact);
   await device.sync();

@@ -48,7 +48,7 @@ test('a barcode belongs to one product', async () => {
 
   const adding = addProduct(device, { name: 'Mil', barcode: '6181100530018' });
 
-  await expect(adding).rejects.toMatchObject({ field: 'barcode', conflictingName: 'Riz' });
+  await expect(adding).rejects.toMatchObject({ field: 'barcode', detail: 'Riz' });
 });
 
 test('a UPC code matches with or without its leading zero', async () => {

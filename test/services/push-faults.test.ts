@@ -147,7 +147,7 @@ test('ten 503s and a captive portal count no failure and sign no one out', async
   await loop.syncNow();
 
   expect(await listUnsynced(device)).toMatchObject([{ state: 'pending', refusalReason: null }]);
-  expect((await device.getSettings()).activeUser).not.toBeNull();
+  expect((await device.getSettings()).activeUserId).not.toBeNull();
 });
 
 test('a change that always gets a 500 stays pending and lets later sales pass', async () => {

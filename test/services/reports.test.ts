@@ -2,7 +2,7 @@ import readWorkbook from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 
 import { renderWorkbook } from '@/lib/reports/render-workbook';
-import { signOutOfStore } from '@/services/account/sign-out';
+import { pushAndSignOut } from '@/services/account/sign-out';
 import { buildReport } from '@/services/reports/reports';
 
 import { createLocalizer } from '../support/localizer';
@@ -79,7 +79,7 @@ test('the stock report runs from the opening to the closing stock, valued at the
 test.each([
   ['is named', async () => {}, 1],
   ['is not named once it has synced', (till) => till.sync(), 0],
-  ['is not named once it is signed out', (till) => signOutOfStore(till.context), 0],
+  ['is not named once it is signed out', (till) => pushAndSignOut(till.context), 0],
 ])('a till last heard of within the period %s', async (_description, useTill, expectedNoteCount) => {
   setTime('2027-03-31T10:00:00Z');
   const owner = await createOwnerDevice();

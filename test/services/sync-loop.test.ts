@@ -1,13 +1,13 @@
 import { expect, test } from 'vitest';
 
-import { countUnsyncedOnDevice, signOutOfStore } from '@/services/account/sign-out';
+import { countUnsyncedOnDevice, pushAndSignOut } from '@/services/account/sign-out';
 
 import { addProduct, countPending, getStock, listAllSales, sellProduct } from '../support/shop-actions';
-import { addDevice, addMemberDevice, createOwnerDevice, saveMember } from '../support/test-device';
+import { addDevice, addMemberDevice, createOwnerDevice, deactivateMember } from '../support/test-device';
 import { advanceTime, HOUR_MS, selectServerRows, server } from '../support/test-server';
 
 async function isSignedIn(device) {
-  return (await device.getSettings()).activeUser !== null;
+  return (await device.getSettings()).activeUserId !== null;
 }
 
 async function createDeviceWithTwoPendingSales() {
@@ -62,7 +62,7 @@ test('after a failure the loop retries by itself within 60 s', async () => {
   await expect.poll(() => countPending(device)).toBe(0);
 });
 
-test('an idle loop holds one request open instead of polling', async () => {
+test('an idle loop holds one request open, whatever other stores do', async () => {
   const device = await createOwnerDevice();
   const waits = [];
   device.interceptRequest = (request, sendRequest) => {
@@ -72,7 +72,7 @@ test('an idle loop holds one request open instead of polling', async () => {
 
   device.startLoop();
   await expect.poll(() => waits.length).toBeGreaterThan(1);
-  await addDevice(device);
+  await createOwnerDevice();
 
   expect(waits).toEqual(['0', '55']);
 });
@@ -105,7 +105,7 @@ test('a refused refresh signs out, and the pending sales sync at the next sign-i
   device.startLoop();
   await expect
     .poll(() => device.getSettings())
-    .toMatchObject({ activeUser: null, signInNotice: 'session_ended' });
+    .toMatchObject({ activeUserId: null, signInNotice: 'session_ended' });
 
   await device.signIn(device.contact);
   await device.sync();
@@ -116,7 +116,7 @@ test('a refused refresh signs out, and the pending sales sync at the next sign-i
 test('signing out hands in the outbox first', async () => {
   const device = await createDeviceWithTwoPendingSales();
 
-  await signOutOfStore(device.context);
+  await pushAndSignOut(device.context);
 
   expect(await selectServerRows('sales', device.context.storeId)).toHaveLength(2);
 });
@@ -125,7 +125,7 @@ test('signing out offline keeps the unsynced sales on the device', async () => {
   const device = await createDeviceWithTwoPendingSales();
   device.setOnline(false);
 
-  await signOutOfStore(device.context);
+  await pushAndSignOut(device.context);
   await device.restart();
 
   expect(await isSignedIn(device)).toBe(false);
@@ -138,7 +138,7 @@ test("a deactivated member's last sale is set aside on the server before they ar
   await owner.sync();
   const cashier = await addMemberDevice(owner, 'cashier');
   const sale = await sellProduct(cashier, productId);
-  await saveMember(owner, cashier.context.userId, { preset: 'cashier', active: false });
+  await deactivateMember(owner, cashier);
 
   cashier.startLoop();
 
@@ -151,7 +151,7 @@ test("a signed-out member's sales go with the next member's session, and leave t
   const device = await createDeviceWithTwoPendingSales();
   const cashier = await addMemberDevice(await addDevice(device), 'cashier');
   device.setOnline(false);
-  await signOutOfStore(device.context);
+  await pushAndSignOut(device.context);
   device.setOnline(true);
 
   await device.signIn(cashier.contact);

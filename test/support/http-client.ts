@@ -95,3 +95,42 @@ export function buildSaleData({ productId = randomUUID(), ...fields } = {}) {
     ...fields,
   };
 }
+
+export async function pullRecords(client) {
+  const records = {};
+  let page = { cursor: '', hasMore: true };
+  while (page.hasMore) {
+    page = (await client.pull({ since: page.cursor })).body;
+    for (const [type, rows] of Object.entries(page.records))
+      records[type] = [...(records[type] ?? []), ...rows];
+  }
+  return records;
+}
+
+export async function findRoleId(owner, preset) {
+  return (await pullRecords(owner)).role.find((role) => role.preset === preset).id;
+}
+
+/** Returns the invitation's code. */
+export async function sendInvitation(inviter, roleId, contact = generateContact()) {
+  await postJson(
+    '/invitations',
+    { storeId: inviter.storeId, displayName: 'Binta', contact, roleId },
+    inviter.session.sessionToken,
+  );
+  return server.inbox.getLatestCode(contact);
+}
+
+export async function addMemberClient(owner, roleId) {
+  const { body } = await postJson('/invitations/accept', {
+    code: await sendInvitation(owner, roleId),
+    password: PASSWORD,
+  });
+  return createSyncClient(body, owner.storeId);
+}
+
+/** Returns the change's outcome, or the response if the whole request was refused. */
+export async function pushChange(client, kind, data) {
+  const response = await client.push([client.buildChange(kind, data)]);
+  return response.body.outcomes?.[0] ?? response;
+}

@@ -1,25 +1,22 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { onTestFinished } from 'vitest';
 
 import { createNodeCapabilities } from '@/dev/node/capabilities';
+import { joinStore, openActiveStore, signIn, signUpWithStore } from '@/dev/node/sign-in';
 import { startFaultProxy } from '@/dev/stand-ins/fault-proxy';
-import { createBaseRecord } from '@/domain/sync/record';
 import { createEmitter } from '@/lib/emitter';
-import { writeToStore } from '@/server/sync/store-writer';
-import { createStore, requestSignIn, requestSignUp, verifyCode } from '@/services/account/sign-in';
-import { closeDevice, openDevice, openStore } from '@/services/device';
-import { getDeviceSettings } from '@/services/device-settings';
+import { closeDevice, openDevice } from '@/services/device';
+import { findActiveAccount, getDeviceSettings } from '@/services/device-settings';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
 import { startSyncLoop } from '@/services/sync/sync-loop';
 import { pullAllPages } from '@/services/sync/sync-once';
+import { listRoles, setMemberActive } from '@/services/team/team';
 
 import { STORE_SETUP } from './records';
-import { generateContact, PASSWORD, selectServerRows, server } from './test-server';
+import { generateContact, PASSWORD, server } from './test-server';
 
 /** A phone under Node, with its own encrypted files, clock, network switch and fault proxy. */
 export async function createDevice() {
@@ -81,9 +78,8 @@ export async function createDevice() {
     },
     getSettings: () => getDeviceSettings(device.deviceContext),
     async openActiveStore() {
-      const { activeUser, activeStoreId } = await device.getSettings();
-      const isInStore = activeUser && activeStoreId;
-      device.context = isInStore ? await openStore(device.deviceContext, activeStoreId, activeUser.id) : null;
+      const isInStore = findActiveAccount(await device.getSettings())?.activeStoreId;
+      device.context = isInStore ? await openActiveStore(device.deviceContext) : null;
     },
     async restart() {
       await syncLoop?.stop();
@@ -91,18 +87,8 @@ export async function createDevice() {
       device.deviceContext = await openDevice(capabilities);
       await device.openActiveStore();
     },
-    async signUp(contact, displayName) {
-      const request = { contact, displayName, password: PASSWORD, language: 'fr' };
-      const challenge = await requestSignUp(device.deviceContext, request);
-      return verifyCode(device.deviceContext, { ...challenge, code: server.inbox.getLatestCode(contact) });
-    },
-    async signIn(contact) {
-      const challenge = await requestSignIn(device.deviceContext, {
-        contact,
-        password: PASSWORD,
-        language: 'fr',
-      });
-      await verifyCode(device.deviceContext, { ...challenge, code: server.inbox.getLatestCode(contact) });
+    async signIn(contact, password = PASSWORD) {
+      await signIn(device.deviceContext, { contact, password }, server.inbox.getLatestCode);
       await device.openActiveStore();
     },
   };
@@ -121,10 +107,13 @@ export async function createDevice() {
 export async function createOwnerDevice(storeSetup = {}) {
   const device = await createDevice();
   const contact = generateContact();
-  const { user } = await device.signUp(contact, 'Awa Diop');
-  await createStore(device.deviceContext, user.id, { ...STORE_SETUP, ...storeSetup, id: randomUUID() });
-  await device.openActiveStore();
-  await device.sync();
+  const person = { contact, displayName: 'Awa Diop', password: PASSWORD };
+  device.context = await signUpWithStore(
+    device.deviceContext,
+    person,
+    { ...STORE_SETUP, ...storeSetup },
+    server.inbox.getLatestCode,
+  );
   return Object.assign(device, { contact });
 }
 
@@ -136,29 +125,23 @@ export async function addDevice(firstDevice) {
   return Object.assign(device, { contact: firstDevice.contact });
 }
 
-export async function saveMember(owner, userId, { preset, active = true }) {
-  const { storeId } = owner.context;
-  const role = (await selectServerRows('roles', storeId)).find((row) => row.preset === preset);
-  const serverContext = {
-    database: drizzle(server.pool),
-    clock: server,
-    storeEvents: { publishChange() {} },
-  };
-  await writeToStore(serverContext, storeId, async (writer) => {
-    const base = createBaseRecord(userId, storeId, owner.context.userId, writer.issueTimestamp());
-    writer.saveRecord('member', { ...base, userId, displayName: preset, roleId: role.id, active });
-  });
+export async function getRoleId(device, preset) {
+  return (await listRoles(device.context)).find((role) => role.preset === preset).id;
 }
 
-/** Adds a member with a preset role to the owner's store and returns their synced device. */
-export async function addMemberDevice(owner, preset) {
-  const device = await createDevice();
+/** Invites a member with a preset role to the owner's store and returns their synced device. */
+export async function addMemberDevice(owner, preset, sharedDevice) {
+  const device = sharedDevice ?? (await createDevice());
   const contact = generateContact();
-  const { user } = await device.signUp(contact, preset);
-  await saveMember(owner, user.id, { preset });
-  await device.signIn(contact);
-  await device.sync();
+  const person = { contact, displayName: preset, password: PASSWORD, preset };
+  device.context = await joinStore(device.deviceContext, person, owner.context, server.inbox.getLatestCode);
   return Object.assign(device, { contact });
+}
+
+export async function deactivateMember(owner, device) {
+  await owner.pull();
+  await setMemberActive(owner.context, device.context.userId, false);
+  await owner.sync();
 }
 
 /** Pushes from every device, then pulls to every device. */

@@ -1,7 +1,10 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** The only table of the device's own database, which is separate from each store's. */
+/** These tables are in the device's own database, which is separate from each store's. */
 export const settings = sqliteTable('settings', {
   name: text().primaryKey(),
   json: text().notNull(),
 });
+
+/** One row. */
+export const appActivity = sqliteTable('app_activity', { lastActiveMs: integer().notNull() });

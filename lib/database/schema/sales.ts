@@ -2,6 +2,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
 import type { PaymentMethod, Sale, SaleLine } from '@/domain/records/sale';
+import type { SaleDecision } from '@/domain/records/set-aside-sale';
 import type { DailyMetric } from '@/domain/sync/effects';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import type { BusinessDay } from '@/domain/time';
@@ -55,8 +56,9 @@ export const saleVoids = sqliteTable('sale_voids', {
 });
 
 export const setAsideSales = sqliteTable('set_aside_sales', {
-  ...createRecordColumns(),
+  ...createEditableRecordColumns(),
   reason: text().$type<RefusalReason>().notNull(),
+  decision: text().$type<SaleDecision>(),
   sale: createJsonColumn<Sale>(),
 });
 

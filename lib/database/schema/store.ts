@@ -3,7 +3,7 @@ import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { CountryCode } from '@/domain/countries';
 import type { CurrencyCode } from '@/domain/currencies';
 import type { Permission, RolePreset } from '@/domain/permissions';
-import type { ActivityAction } from '@/domain/records/activity';
+import type { ActivityAction, ActivityDescription } from '@/domain/records/activity';
 import type { RecordType } from '@/domain/records/record-types';
 import {
   createBooleanColumn,
@@ -35,10 +35,11 @@ export const roles = sqliteTable('roles', {
   name: text().notNull(),
   preset: text().$type<RolePreset>(),
   permissions: createJsonColumn<Permission[]>(),
+  maxDiscountPct: real(),
 });
 
 export const members = sqliteTable('members', {
-  ...createRecordColumns(),
+  ...createEditableRecordColumns(),
   userId: text().notNull(),
   displayName: text().notNull(),
   roleId: text().notNull(),
@@ -55,6 +56,7 @@ export const activityEntries = sqliteTable('activity_entries', {
   oldValue: real(),
   newValue: real(),
   note: text(),
+  details: text({ mode: 'json' }).$type<ActivityDescription['details']>(),
   at: text().notNull(),
 });
 

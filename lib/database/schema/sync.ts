@@ -3,6 +3,7 @@ import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { ChangeKind } from '@/domain/records/change-kinds';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import type { Ledger } from '@/domain/sync/balances';
+import type { RecordGroup } from '@/domain/sync/record-groups';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import { createBooleanColumn, createJsonColumn } from '@/lib/database/schema/columns';
 
@@ -23,6 +24,10 @@ export const pullState = sqliteTable('pull_state', {
   cursor: text().notNull(),
   isCatalogueReady: createBooleanColumn(),
   historyPct: integer().notNull(),
+  /** The groups of which a record has been pulled. */
+  heldGroups: createJsonColumn<RecordGroup[]>(),
+  /** The groups removed since the last pull, which the next pull takes out of the cursor. */
+  droppedGroups: createJsonColumn<RecordGroup[]>(),
   firstSyncedAt: text(),
   lastSyncedAt: text(),
 });

@@ -1,7 +1,14 @@
+CREATE TABLE "attempt_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "challenges" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"purpose" text NOT NULL,
 	"contact" text NOT NULL,
+	"scope" text NOT NULL,
 	"language" text NOT NULL,
 	"display_name" text NOT NULL,
 	"password_hash" text NOT NULL,
@@ -11,10 +18,17 @@ CREATE TABLE "challenges" (
 	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "known_devices" (
+	"user_id" uuid NOT NULL,
+	"key_hash" text NOT NULL,
+	CONSTRAINT "known_devices_user_id_key_hash_pk" PRIMARY KEY("user_id","key_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
-	"created_at" timestamp(3) with time zone NOT NULL
+	"device_name" text NOT NULL,
+	"last_seen_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "token_pairs" (
@@ -33,6 +47,8 @@ CREATE TABLE "users" (
 	"contact" text NOT NULL,
 	"display_name" text NOT NULL,
 	"password_hash" text NOT NULL,
+	"recovery_code_hash" text,
+	"is_two_factor_enabled" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "users_contact_unique" UNIQUE("contact")
 );
@@ -211,7 +227,9 @@ CREATE TABLE "set_aside_sales" (
 	"deleted" boolean NOT NULL,
 	"version" bigint NOT NULL,
 	"byte_count" integer NOT NULL,
+	"field_stamps" json NOT NULL,
 	"reason" text NOT NULL,
+	"decision" text,
 	"sale" json NOT NULL,
 	CONSTRAINT "set_aside_sales_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
@@ -334,8 +352,13 @@ CREATE TABLE "activity_entries" (
 	"old_value" numeric,
 	"new_value" numeric,
 	"note" text,
+	"details" json,
 	"at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "activity_entries_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_stores" (
+	"store_id" uuid PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "members" (
@@ -347,6 +370,7 @@ CREATE TABLE "members" (
 	"deleted" boolean NOT NULL,
 	"version" bigint NOT NULL,
 	"byte_count" integer NOT NULL,
+	"field_stamps" json NOT NULL,
 	"user_id" uuid NOT NULL,
 	"display_name" text NOT NULL,
 	"role_id" uuid NOT NULL,
@@ -367,6 +391,7 @@ CREATE TABLE "roles" (
 	"name" text NOT NULL,
 	"preset" text,
 	"permissions" text[] NOT NULL,
+	"max_discount_pct" numeric,
 	CONSTRAINT "roles_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
@@ -451,10 +476,49 @@ CREATE TABLE "store_counters" (
 	"last_stamp_ms" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "invitation_codes" (
+	"store_id" uuid NOT NULL,
+	"invitation_id" uuid NOT NULL,
+	"code_hash" text NOT NULL,
+	CONSTRAINT "invitation_codes_store_id_invitation_id_pk" PRIMARY KEY("store_id","invitation_id"),
+	CONSTRAINT "invitation_codes_code_hash_unique" UNIQUE("code_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"display_name" text NOT NULL,
+	"contact" text NOT NULL,
+	"role_id" uuid NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invitations_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "member_contacts" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"contact" text NOT NULL,
+	CONSTRAINT "member_contacts_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "known_devices" ADD CONSTRAINT "known_devices_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_store_id_role_id_roles_store_id_id_fk" FOREIGN KEY ("store_id","role_id") REFERENCES "public"."roles"("store_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_devices" ADD CONSTRAINT "session_devices_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "attempt_counters_by_expiry" ON "attempt_counters" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "challenges_by_expiry" ON "challenges" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
@@ -484,4 +548,6 @@ CREATE INDEX "session_devices_by_session" ON "session_devices" USING btree ("ses
 CREATE INDEX "stores_by_version" ON "stores" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "tills_by_version" ON "tills" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "applied_changes_by_device" ON "applied_changes" USING btree ("store_id","device_id","version");--> statement-breakpoint
-CREATE INDEX "balances_by_version" ON "balances" USING btree ("store_id","version");
+CREATE INDEX "balances_by_version" ON "balances" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "invitations_by_version" ON "invitations" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "member_contacts_by_version" ON "member_contacts" USING btree ("store_id","version");

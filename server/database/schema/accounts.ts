@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 
 import type { Language } from '@/domain/language';
 import { createTimestampColumn } from '@/server/database/columns';
@@ -8,6 +8,8 @@ export const users = pgTable('users', {
   contact: text('contact').notNull().unique(),
   displayName: text('display_name').notNull(),
   passwordHash: text('password_hash').notNull(),
+  recoveryCodeHash: text('recovery_code_hash'),
+  isTwoFactorEnabled: boolean('is_two_factor_enabled').notNull().default(true),
   createdAt: createTimestampColumn('created_at').notNull(),
 });
 
@@ -16,8 +18,9 @@ export const challenges = pgTable(
   'challenges',
   {
     tokenHash: text('token_hash').primaryKey(),
-    purpose: text('purpose').$type<'sign_in' | 'sign_up' | 'duplicate_sign_up'>().notNull(),
+    purpose: text('purpose').$type<'sign_in' | 'sign_up' | 'duplicate_sign_up' | 'reset'>().notNull(),
     contact: text('contact').notNull(),
+    scope: text('scope').notNull(),
     language: text('language').$type<Language>().notNull(),
     displayName: text('display_name').notNull(),
     passwordHash: text('password_hash').notNull(),
@@ -36,7 +39,8 @@ export const sessions = pgTable(
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
-    createdAt: createTimestampColumn('created_at').notNull(),
+    deviceName: text('device_name').notNull(),
+    lastSeenAt: createTimestampColumn('last_seen_at').notNull(),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
 );
@@ -57,4 +61,25 @@ export const tokenPairs = pgTable(
     supersededAt: createTimestampColumn('superseded_at'),
   },
   (table) => [index('token_pairs_by_session').on(table.sessionId)],
+);
+
+export const knownDevices = pgTable(
+  'known_devices',
+  {
+    userId: uuid('user_id')
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    keyHash: text('key_hash').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.userId, table.keyHash] })],
+);
+
+export const attemptCounters = pgTable(
+  'attempt_counters',
+  {
+    key: text('key').primaryKey(),
+    count: integer('count').notNull(),
+    expiresAt: createTimestampColumn('expires_at').notNull(),
+  },
+  (table) => [index('attempt_counters_by_expiry').on(table.expiresAt)],
 );

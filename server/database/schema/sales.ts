@@ -3,6 +3,7 @@ import { boolean, check, date, json, pgTable, text, uuid } from 'drizzle-orm/pg-
 
 import type { CurrencyCode } from '@/domain/currencies';
 import type { PaymentMethod, Sale, SaleLine } from '@/domain/records/sale';
+import type { SaleDecision } from '@/domain/records/set-aside-sale';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import {
   createBigintColumn,
@@ -73,8 +74,9 @@ export const saleVoids = pgTable(
 export const setAsideSales = pgTable(
   'set_aside_sales',
   {
-    ...createRecordColumns(),
+    ...createEditableRecordColumns(),
     reason: text('reason').$type<RefusalReason>().notNull(),
+    decision: text('decision').$type<SaleDecision>(),
     sale: json('sale').$type<Sale>().notNull(),
   },
   (table) => createRecordIndexes('set_aside_sales', table),

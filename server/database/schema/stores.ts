@@ -6,6 +6,7 @@ import {
   foreignKey,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -16,7 +17,7 @@ import {
 import type { CountryCode } from '@/domain/countries';
 import type { CurrencyCode } from '@/domain/currencies';
 import type { Permission, RolePreset } from '@/domain/permissions';
-import type { ActivityAction } from '@/domain/records/activity';
+import type { ActivityAction, ActivityDescription } from '@/domain/records/activity';
 import type { RecordType } from '@/domain/records/record-types';
 import {
   createBigintColumn,
@@ -60,6 +61,7 @@ export const roles = pgTable(
     name: text('name').notNull(),
     preset: text('preset').$type<RolePreset>(),
     permissions: text('permissions').array().$type<Permission[]>().notNull(),
+    maxDiscountPct: createDecimalColumn('max_discount_pct'),
   },
   (table) => createRecordIndexes('roles', table),
 );
@@ -67,7 +69,7 @@ export const roles = pgTable(
 export const members = pgTable(
   'members',
   {
-    ...createRecordColumns(),
+    ...createEditableRecordColumns(),
     userId: uuid('user_id').notNull(),
     displayName: text('display_name').notNull(),
     roleId: uuid('role_id').notNull(),
@@ -92,6 +94,7 @@ export const activityEntries = pgTable(
     oldValue: createDecimalColumn('old_value'),
     newValue: createDecimalColumn('new_value'),
     note: text('note'),
+    details: json('details').$type<ActivityDescription['details']>(),
     at: createTimestampColumn('at').notNull(),
   },
   (table) => createRecordIndexes('activity_entries', table),
@@ -126,3 +129,6 @@ export const sessionDevices = pgTable(
     index('session_devices_by_session').on(table.sessionId),
   ],
 );
+
+/** All that is kept of a deleted store, so that its devices can be told. */
+export const deletedStores = pgTable('deleted_stores', { storeId: uuid('store_id').primaryKey() });

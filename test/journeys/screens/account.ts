@@ -4,24 +4,34 @@ import { expect } from '@playwright/test';
 
 export const PASSWORD = 'mangue-verte-77';
 
-export async function readLatestMessage(contact) {
+export async function readLatestCode(contact) {
   const response = await fetch(`${process.env.JOURNEY_INBOX_URL}/messages?to=${encodeURIComponent(contact)}`);
-  return (await response.json())[0];
+  return (await response.json())[0].code;
 }
 
 export async function enterCode(device, contact) {
   await expect(device.getField('6-digit code')).toBeVisible();
-  await device.fillField('6-digit code', (await readLatestMessage(contact)).code);
+  await device.fillField('6-digit code', await readLatestCode(contact));
   await device.tapButton('Continue');
 }
 
-export async function submitSignUp(device) {
-  const contact = `${randomUUID().slice(0, 13)}@example.test`;
+export function generateContact() {
+  return `${randomUUID().slice(0, 13)}@example.test`;
+}
+
+export async function submitSignUp(device, contact = generateContact()) {
   await device.tapButton('Create an account');
   await device.fillField('Your name', 'Awa Diop');
-  await device.fillField('E-mail', contact);
+  await device.fillField('Phone or e-mail', contact);
   await device.fillField('Password', PASSWORD);
   await device.tapButton('Get my code');
+  return contact;
+}
+
+export async function signUp(device) {
+  const contact = await submitSignUp(device);
+  await enterCode(device, contact);
+  await device.tapButton('It is written down');
   return contact;
 }
 
@@ -32,7 +42,7 @@ export async function createStore(device) {
 }
 
 export async function signIn(device, contact) {
-  await device.fillField('E-mail', contact);
+  await device.fillField('Phone or e-mail', contact);
   await device.fillField('Password', PASSWORD);
   await device.tapButton('Sign in');
   await enterCode(device, contact);

@@ -1,7 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { createLocators } from './locators';
-import { createStore, enterCode, signIn, submitSignUp } from '../screens/account';
+import { createStore, signIn, signUp } from '../screens/account';
+import { inviteCashier, joinStore } from '../screens/team';
 
 export { expect };
 
@@ -42,10 +43,15 @@ export const test = baseTest.extend({
   /** A device on which a new owner has just created their store. */
   async owner({ openDevice }, provide) {
     const device = await openDevice();
-    const contact = await submitSignUp(device);
-    await enterCode(device, contact);
+    const contact = await signUp(device);
     await createStore(device);
     await provide({ ...device, contact });
+  },
+
+  async cashier({ openDevice, owner }, provide) {
+    const device = await openDevice();
+    await joinStore(device, await inviteCashier(owner));
+    await provide(device);
   },
 
   async secondDevice({ openDevice, owner }, provide) {

@@ -16,6 +16,7 @@ async function main() {
       ...process.env,
       DATABASE_URL: database.url,
       SMTP_URL: inbox.smtpUrl,
+      SMS_URL: inbox.smsUrl,
       HOST: '127.0.0.1',
       PORT: '0',
     },

@@ -34,6 +34,12 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: jest.fn(() => [{ granted: true }, jest.fn(), jest.fn()]),
 }));
 
+jest.mock('expo-local-authentication', () => ({
+  SecurityLevel: { BIOMETRIC_STRONG: 3 },
+  getEnrolledLevelAsync: async () => 3,
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+}));
+
 jest.mock('expo-network', () => ({
   getNetworkStateAsync: async () => ({ isConnected: true }),
   addNetworkStateListener: () => ({ remove() {} }),

@@ -7,10 +7,12 @@ import { getMockContext } from 'expo-router/testing-library';
 
 import { AppRoot } from '@/components/shell/app-root';
 import { createNodeCapabilities } from '@/dev/node/capabilities';
+import { openActiveStore } from '@/dev/node/sign-in';
 import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
+import { appActivity } from '@/lib/database/schema/device';
 import { createCapabilities } from '@/platform/capabilities';
 import { requestSignIn, verifyCode } from '@/services/account/sign-in';
-import { createDeviceOpener, openDevice, openStore } from '@/services/device';
+import { createDeviceOpener, openDevice } from '@/services/device';
 import { syncOnce } from '@/services/sync/sync-once';
 
 import { rootDirectory } from '../native-modules/expo-file-system';
@@ -38,15 +40,16 @@ export async function listCodes(contact) {
 }
 
 /** Signs in through the services and returns a context on the app's files. */
-export async function signInToSampleShop(otherDevice) {
+export async function signInToSampleShop(otherDevice, account = SAMPLE_OWNER) {
   const device = otherDevice ?? (await getDevice());
-  const challenge = await requestSignIn(device, { ...SAMPLE_OWNER, language: 'fr' });
+  await requestSignIn(device, { ...account, language: 'fr' });
   // Test files run in parallel, so the newest code may belong to another one.
-  for (const code of await listCodes(SAMPLE_OWNER.contact)) {
-    const session = await verifyCode(device, { ...challenge, code }).catch(() => null);
-    if (!session) continue;
-    const context = await openStore(device, session.member.storeId, session.user.id);
+  for (const code of await listCodes(account.contact)) {
+    const [{ status }] = await Promise.allSettled([verifyCode(device, code, 'fr')]);
+    if (status === 'rejected') continue;
+    const context = await openActiveStore(device);
     await syncOnce(context);
+    await device.settingsDatabase.orm.update(appActivity).set({ lastActiveMs: Date.now() });
     return context;
   }
   throw new Error('No code in the inbox matches the challenge');

@@ -1,0 +1,1 @@
+export { DeleteStoreScreen as default } from '@/components/settings/delete-store-screen';

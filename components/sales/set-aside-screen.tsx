@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Notice } from '@/components/ui/notice';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { Amount, Text } from '@/components/ui/text';
+import { prepareAcceptedSale, type SaleDecision } from '@/domain/records/set-aside-sale';
+import { useAction } from '@/hooks/use-action';
+import { useLocalizer } from '@/hooks/use-formatter';
+import { usePagedQuery } from '@/hooks/use-store-query';
+import { createFormatter, joinDetails } from '@/lib/format';
+import { summarizeLines } from '@/lib/sale-rows';
+import { useConfirmation } from '@/providers/confirmation-provider';
+import { useStoreSession, useWorkspace } from '@/providers/store-provider';
+import { decideSales, listUndecidedSales, type UndecidedSale } from '@/services/sales/set-aside-sales';
+
+function SetAsideRow({ id, sale, reason, cashierName }: UndecidedSale): ReactNode {
+  const localizer = useLocalizer();
+  const { t, language, formatMoney, formatShortDateTime } = localizer;
+  const { context } = useStoreSession();
+  const { store } = useWorkspace();
+  const askConfirmation = useConfirmation();
+  const decision = useAction((value: SaleDecision) => decideSales(context, [id], value));
+  const acceptedSale = prepareAcceptedSale(sale, store);
+  const dismissal = {
+    title: t('setAside.dismissTitle', { number: sale.number }),
+    message: t('setAside.dismissMessage'),
+    confirmLabel: t('setAside.dismiss'),
+    isDestructive: true,
+    onConfirm: () => decision.run('dismissed'),
+  };
+  const footer = (
+    <Column gap="sm">
+      <Text variant="hint">{summarizeLines(sale.lines, localizer)}</Text>
+      <Text variant="hint" color="yellow">
+        {t(`errors.refusal.${reason}`)}
+      </Text>
+      {acceptedSale && acceptedSale !== sale && (
+        <Text variant="label">{t('setAside.recomputed', { total: formatMoney(acceptedSale.total) })}</Text>
+      )}
+      <Row>
+        <Button
+          isFlexible
+          variant="outlined"
+          isDestructive
+          label={t('setAside.dismiss')}
+          onPress={() => askConfirmation(dismissal)}
+        />
+        <Button
+          isFlexible
+          label={t('setAside.accept')}
+          isDisabled={!acceptedSale}
+          onPress={() => decision.run('accepted')}
+        />
+      </Row>
+    </Column>
+  );
+  return (
+    <ListRow
+      badge={{ icon: 'cart-remove', hue: 'yellow' }}
+      title={sale.number}
+      detail={joinDetails([cashierName, formatShortDateTime(sale.createdAt)])}
+      footer={footer}
+    >
+      <Amount>
+        {createFormatter(language, { ...store, currency: sale.currency }).formatMoney(sale.total)}
+      </Amount>
+    </ListRow>
+  );
+}
+
+export function SetAsideScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { context } = useStoreSession();
+  const { store } = useWorkspace();
+  const query = usePagedQuery(listUndecidedSales, null);
+  const unchangedIds = (query.data ?? [])
+    .filter(({ sale }) => prepareAcceptedSale(sale, store) === sale)
+    .map(({ id }) => id);
+  const acceptance = useAction(() => decideSales(context, unchangedIds, 'accepted'));
+  const footer = unchangedIds.length > 1 && (
+    <Button
+      label={t('setAside.acceptMany', { total: unchangedIds.length })}
+      isBusy={acceptance.isRunning}
+      onPress={acceptance.run}
+    />
+  );
+  return (
+    <Screen title={t('setAside.title')} footer={footer}>
+      <PagedList
+        query={query}
+        renderItem={(row) => <SetAsideRow {...row} />}
+        header={<Notice text={t('setAside.explanation')} />}
+        emptyState={{ icon: 'check-circle', hue: 'green', text: t('setAside.empty') }}
+      />
+    </Screen>
+  );
+}
