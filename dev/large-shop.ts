@@ -90,7 +90,7 @@ function* generateChanges(
     const header = { number: formatReceiptNumber('GEN', counter), at: formatTimestamp(timeMs) };
     const data = buildSaleFields(
       drawCart(catalogue, random),
-      { paymentMethod: 'cash', tendered: null },
+      { method: 'cash', tendered: null },
       store,
       header,
     );

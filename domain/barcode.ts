@@ -15,3 +15,8 @@ export function normalizeScannedCode(text: string): string {
 export function isRetailBarcode(code: string): boolean {
   return code.length >= MIN_RETAIL_CODE_LENGTH && /^\d+$/.test(code);
 }
+
+/** A UPC-A code is the EAN-13 code without its leading 0, and scanners report either form. */
+export function listEquivalentBarcodes(code: string): string[] {
+  return /^0?\d{12}$/.test(code) ? [code.slice(-12), `0${code.slice(-12)}`] : [code];
+}

@@ -1,42 +1,37 @@
-import { CURRENCIES, convertToMinorUnits, type CurrencyCode } from '@/domain/currencies';
+import type { CurrencyCode } from '@/domain/currencies';
 import { LIMITS } from '@/domain/limits';
-import {
-  convertToBasisPoints,
-  FULL_BASIS_POINTS,
-  multiplyByRatio,
-  sumValues,
-  type Money,
-} from '@/domain/money';
-import { ONE_UNIT } from '@/domain/quantity';
+import { convertToBasisPoints, FULL_BASIS_POINTS, multiplyByRatio, sumValues } from '@/domain/money';
+import { getBaseQuantity, snapshotPack, type Pack, type PackUnit } from '@/domain/packs';
+import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import type { Product } from '@/domain/records/product';
-import type { PaymentMethod, SaleFields, SaleLine } from '@/domain/records/sale';
+import type { SaleFields, SaleLine } from '@/domain/records/sale';
 import type { Store } from '@/domain/records/store';
 import {
-  computeLineGross,
+  computeListValue,
+  deriveQuantity,
   computeSaleTotals,
   findTermsProblem,
   type SaleTerms,
   type SaleTermsProblem,
   type SaleTotals,
 } from '@/domain/sale-totals';
+import { computeTender, type Tender } from '@/domain/tender';
 import { getBusinessDay, type Timestamp } from '@/domain/time';
+
+/** `key` identifies the line within its cart. For a product in its base unit it is the product's id. */
+export type CartLine = SaleLine & { key: string };
 
 export type Cart = Pick<
   SaleFields,
-  'lines' | 'cartDiscountType' | 'cartDiscountValue' | 'customerId' | 'customerName' | 'pointsRedeemed'
->;
+  'cartDiscountType' | 'cartDiscountValue' | 'customerId' | 'customerName' | 'pointsRedeemed'
+> & { lines: CartLine[] };
 
 /** `saleId` is regenerated on every edit, so one id always means one content and confirming twice is harmless. */
 export type CartDraft = { saleId: string; currency: CurrencyCode; cart: Cart };
 
-/** `tendered` is null for the exact amount. */
-export type Payment = { paymentMethod: PaymentMethod; tendered: Money | null };
-
-export type CartProduct = Pick<Product, 'id' | 'name' | 'salePrice' | 'vatExempt'>;
+export type CartProduct = Pick<Product, 'id' | 'name' | 'salePrice' | 'vatExempt' | 'packs'>;
 
 export type CartProblem = SaleTermsProblem | 'lineCount';
-
-const MAX_SUGGESTED_AMOUNT_COUNT = 5;
 
 export const NO_CART_DISCOUNT = { cartDiscountType: null, cartDiscountValue: 0 };
 
@@ -48,60 +43,88 @@ export const EMPTY_CART: Cart = {
   pointsRedeemed: 0,
 };
 
-export function findLine(cart: Cart, productId: string): SaleLine | undefined {
-  return cart.lines.find((line) => line.productId === productId);
+export function findLine(cart: Cart, key: string): CartLine | undefined {
+  return cart.lines.find((line) => line.key === key);
 }
 
-function snapshotProduct(product: CartProduct): Omit<SaleLine, 'qty' | 'lineDiscount'> {
+export function getLineKey(productId: string, pack?: PackUnit): string {
+  return pack ? `${productId} ${pack.name}` : productId;
+}
+
+function snapshotProduct(product: CartProduct, pack?: Pack): Omit<CartLine, 'qty' | 'lineDiscount'> {
   return {
+    key: getLineKey(product.id, pack),
     productId: product.id,
     nameSnapshot: product.name,
-    unitPrice: product.salePrice,
+    unitPrice: pack?.price ?? product.salePrice,
     vatExempt: product.vatExempt,
+    ...(pack && { pack: snapshotPack(pack) }),
   };
 }
 
-export function updateLine(cart: Cart, productId: string, changes: Partial<SaleLine>): Cart {
+/** Derives the quantity of a line that is sold by amount. */
+export function applyLineAmount(line: CartLine): CartLine {
+  return line.amount === undefined ? line : { ...line, qty: deriveQuantity(line.amount, line.unitPrice) };
+}
+
+export function updateLine(cart: Cart, key: string, changes: Partial<SaleLine>): Cart {
   return {
     ...cart,
-    lines: cart.lines.map((line) => (line.productId === productId ? { ...line, ...changes } : line)),
+    lines: cart.lines.map((line) => (line.key === key ? applyLineAmount({ ...line, ...changes }) : line)),
   };
 }
 
 /** Removing the last line also drops the discount and the customer, so that neither leaks into the next sale. */
-export function removeLine(cart: Cart, productId: string): Cart {
-  const lines = cart.lines.filter((line) => line.productId !== productId);
+export function removeLine(cart: Cart, key: string): Cart {
+  const lines = cart.lines.filter((line) => line.key !== key);
   return lines.length === 0 ? EMPTY_CART : { ...cart, lines };
 }
 
-/** Puts back the line that `previousCart` had for `productId`, keeping what was added since. */
-export function restoreLine(cart: Cart, previousCart: Cart, productId: string): Cart {
+/** Puts back the line that `previousCart` had for `key`, keeping what was added since. */
+export function restoreLine(cart: Cart, previousCart: Cart, key: string): Cart {
   if (cart.lines.length === 0)
-    return { ...previousCart, lines: previousCart.lines.filter((line) => line.productId === productId) };
-  const line = findLine(previousCart, productId);
-  if (!line || findLine(cart, productId)) return cart;
+    return { ...previousCart, lines: previousCart.lines.filter((line) => line.key === key) };
+  const line = findLine(previousCart, key);
+  if (!line || findLine(cart, key)) return cart;
   const index = previousCart.lines.indexOf(line);
   return { ...cart, lines: [...cart.lines.slice(0, index), line, ...cart.lines.slice(index)] };
 }
 
 /** Changes a line's quantity by whole units, and removes the line if nothing is left. */
-export function stepQuantity(cart: Cart, productId: string, unitCount: number): Cart {
-  const qty = (findLine(cart, productId)?.qty ?? 0) + unitCount * ONE_UNIT;
-  return qty > 0 ? updateLine(cart, productId, { qty }) : removeLine(cart, productId);
+export function stepQuantity(cart: Cart, key: string, unitCount: number): Cart {
+  const qty = (findLine(cart, key)?.qty ?? 0) + unitCount * ONE_UNIT;
+  return qty > 0 ? updateLine(cart, key, { qty, amount: undefined }) : removeLine(cart, key);
 }
 
-export function addProduct(cart: Cart, product: CartProduct): Cart {
-  if (findLine(cart, product.id)) return stepQuantity(cart, product.id, 1);
-  return { ...cart, lines: [...cart.lines, { ...snapshotProduct(product), qty: ONE_UNIT, lineDiscount: 0 }] };
+export function addLine(cart: Cart, line: Omit<CartLine, 'qty' | 'lineDiscount'>): Cart {
+  if (findLine(cart, line.key)) return stepQuantity(cart, line.key, 1);
+  return { ...cart, lines: [...cart.lines, { ...line, qty: ONE_UNIT, lineDiscount: 0 }] };
 }
 
-/** Gives each line its product's current name, price and VAT exemption. */
+export function addProduct(cart: Cart, product: CartProduct, pack?: Pack): Cart {
+  return addLine(cart, snapshotProduct(product, pack));
+}
+
+/** In the base unit, over all of the product's lines. */
+export function sumProductQuantity(cart: Cart, productId: string): Quantity {
+  return sumValues(cart.lines.filter((line) => line.productId === productId).map(getBaseQuantity));
+}
+
+function refreshLine(line: CartLine, product: CartProduct | undefined): CartLine {
+  const pack = line.pack && product?.packs.find(({ name }) => name === line.pack?.name);
+  if (!product || (line.pack && !pack)) return line;
+  const current = snapshotProduct(product, pack);
+  if (line.listPrice !== undefined)
+    return { ...line, ...current, unitPrice: line.unitPrice, listPrice: current.unitPrice };
+  return applyLineAmount({ ...line, ...current });
+}
+
+/** Gives each line its product's current name, price and VAT exemption. An agreed price stands. */
 export function refreshLines(cart: Cart, productsById: Map<string, CartProduct>): Cart {
-  const lines = cart.lines.map((line) => {
-    const product = productsById.get(line.productId);
-    return product ? { ...line, ...snapshotProduct(product) } : line;
-  });
-  return { ...cart, lines };
+  return {
+    ...cart,
+    lines: cart.lines.map((line) => refreshLine(line, productsById.get(line.productId ?? ''))),
+  };
 }
 
 export function attachCustomer(cart: Cart, customer: { id: string; name: string } | null): Cart {
@@ -131,10 +154,10 @@ export function computeCartTotals(cart: Cart, store: Store): SaleTotals {
   );
 }
 
-/** Line and cart discounts count together against the ceiling. Redeemed points are the customer's own. */
+/** Lowered prices, line and cart discounts count together against the ceiling. Redeemed points are the customer's own. */
 export function exceedsDiscountCeiling(cart: Cart, store: Store, maxDiscountPct: number | null): boolean {
   if (maxDiscountPct === null) return false;
-  const gross = sumValues(cart.lines.map(computeLineGross));
+  const gross = sumValues(cart.lines.map(computeListValue));
   const { subtotal, cartDiscount } = computeCartTotals(cart, store);
   return (
     gross - subtotal + cartDiscount >
@@ -142,16 +165,10 @@ export function exceedsDiscountCeiling(cart: Cart, store: Store, maxDiscountPct:
   );
 }
 
-/** Change comes only from cash. It is negative if too little was tendered. */
-export function computeTender(payment: Payment, total: Money): Pick<SaleFields, 'tendered' | 'change'> {
-  const tendered = payment.paymentMethod === 'cash' ? (payment.tendered ?? total) : total;
-  return { tendered, change: tendered - total };
-}
-
 /** Requires a cart for which `findCartProblem` returns null. */
 export function buildSaleFields(
   cart: Cart,
-  payment: Payment,
+  tender: Tender,
   store: Store,
   header: { number: string; at: Timestamp },
 ): SaleFields {
@@ -159,11 +176,12 @@ export function buildSaleFields(
   const { subtotal, discountTotal, vatTotal, total, pointsEarned, pointsRedeemed } = computeSaleTotals(terms);
   return {
     ...terms,
-    ...computeTender(payment, total),
+    ...computeTender(tender, total),
+    lines: cart.lines.map(({ key: _key, ...line }) => line),
     number: header.number,
     businessDay: getBusinessDay(header.at, store.timeZone),
     currency: store.currency,
-    paymentMethod: payment.paymentMethod,
+
     subtotal,
     discountTotal,
     vatTotal,
@@ -171,16 +189,4 @@ export function buildSaleFields(
     pointsEarned,
     pointsRedeemed,
   };
-}
-
-/** The amounts above `total` that a customer is likely to hand over, ascending. */
-export function suggestTenderedAmounts(total: Money, currency: CurrencyCode): Money[] {
-  const roundedUpAmounts = CURRENCIES[currency].denominations.map((denomination) => {
-    const step = convertToMinorUnits(denomination, currency);
-    return Math.ceil(total / step) * step;
-  });
-  const amounts = [...new Set(roundedUpAmounts)].filter(
-    (amount) => amount > total && amount <= LIMITS.amount,
-  );
-  return amounts.sort((left, right) => left - right).slice(-MAX_SUGGESTED_AMOUNT_COUNT);
 }

@@ -30,7 +30,7 @@ export function computeFigures(sums: MetricSum[]): Figures {
   return {
     revenue,
     saleCount,
-    averageBasket: saleCount > 0 ? multiplyByRatio(revenue, 1, saleCount) : 0,
+    averageBasket: saleCount > 0 ? multiplyByRatio(Math.max(0, revenue), 1, saleCount) : 0,
     vat,
     cost,
     margin: computeMargin({ revenue, vat, cost }),

@@ -2,11 +2,17 @@
 export const LIMITS = {
   /** In minor units. Keeps sums over years of sales below 2^53. */
   amount: 999_999_999_999,
+  /** A total of many amounts. */
+  sum: 10 ** 13,
   /** In thousandths: one million units. */
   quantity: 1_000_000_000,
   wholeUnitCount: 1_000_000,
   vatRatePct: 30,
   saleLineCount: 1000,
+  paymentCount: 10,
+  packCount: 5,
+  walletCount: 20,
+  parkedCartCount: 20,
   /** A longer delivery or count is split into parts of this many lines. */
   partLineCount: 250,
   nameLength: 120,

@@ -1,3 +1,4 @@
+import { LIMITS } from '@/domain/limits';
 import {
   allocateAmount,
   convertToBasisPoints,
@@ -6,10 +7,12 @@ import {
   sumValues,
   type Money,
 } from '@/domain/money';
+import { getBaseQuantity } from '@/domain/packs';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
-import { createPercentageSchema, moneySchema, positiveQuantitySchema, vatRateSchema } from '@/domain/schemas';
+import type { SaleLine } from '@/domain/records/sale';
+import { createPercentageSchema, moneySchema, vatRateSchema } from '@/domain/schemas';
 
-export type PricedLine = { unitPrice: Money; qty: Quantity; lineDiscount: Money; vatExempt: boolean };
+export type PricedLine = Omit<SaleLine, 'productId' | 'nameSnapshot'>;
 
 /** The frozen values that a sale's amounts are a function of. */
 export type SaleTerms = {
@@ -43,8 +46,31 @@ export type SaleTermsProblem = 'vatRatePct' | 'qty' | 'subtotal' | 'cartDiscount
 
 export const discountPercentageSchema = createPercentageSchema(100);
 
-export function computeLineGross(line: Pick<PricedLine, 'unitPrice' | 'qty'>): Money {
-  return multiplyByRatio(line.unitPrice, line.qty, ONE_UNIT);
+export function computeLineGross(line: PricedLine): Money {
+  return line.amount ?? multiplyByRatio(line.unitPrice, line.qty, ONE_UNIT);
+}
+
+/** The line's value before any discount. A price below the catalogue's counts as one. */
+export function computeListValue(line: PricedLine): Money {
+  const { listPrice = 0, unitPrice, qty } = line;
+  return Math.max(
+    computeLineGross(line),
+    listPrice > unitPrice ? multiplyByRatio(listPrice, qty, ONE_UNIT) : 0,
+  );
+}
+
+/** The quantity that `amount` buys. It is 0, which no line may have, if the price is 0. */
+export function deriveQuantity(amount: Money, unitPrice: Money): Quantity {
+  return unitPrice === 0 ? 0 : multiplyByRatio(amount, ONE_UNIT, unitPrice);
+}
+
+export function hasValidQuantity(line: PricedLine): boolean {
+  const isInRange = (qty: Quantity): boolean => Number.isInteger(qty) && qty > 0 && qty <= LIMITS.quantity;
+  return (
+    isInRange(line.qty) &&
+    isInRange(getBaseQuantity(line)) &&
+    (line.amount === undefined || line.qty === deriveQuantity(line.amount, line.unitPrice))
+  );
 }
 
 export function computeLineNet(line: PricedLine): Money {
@@ -60,7 +86,7 @@ function computeCartDiscount(terms: SaleTerms, subtotal: Money): Money {
 /** Names the first value that makes `terms` invalid, or returns null. */
 export function findTermsProblem(terms: SaleTerms): SaleTermsProblem | null {
   if (!vatRateSchema.safeParse(terms.vatRatePct).success) return 'vatRatePct';
-  if (terms.lines.some((line) => !positiveQuantitySchema.safeParse(line.qty).success)) return 'qty';
+  if (!terms.lines.every(hasValidQuantity)) return 'qty';
   if (!moneySchema.safeParse(sumValues(terms.lines.map(computeLineGross))).success) return 'subtotal';
 
   const value = terms.cartDiscountValue;

@@ -7,16 +7,16 @@ import {
   attachCustomer,
   EMPTY_CART,
   findCartProblem,
-  findLine,
   refreshLines,
   restoreLine,
   type Cart,
   type CartDraft,
+  type CartLine,
 } from '@/domain/cart';
 import { indexById } from '@/domain/collections';
 import type { CurrencyCode } from '@/domain/currencies';
-import type { SaleLine } from '@/domain/records/sale';
 import { useDraftAccess, useDraftValue } from '@/hooks/use-draft';
+import { getLineName } from '@/lib/pack-names';
 import { generateId } from '@/lib/random';
 import { showMessage } from '@/providers/messages';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
@@ -27,14 +27,14 @@ function selectCart(draft: CartDraft | null, currency: CurrencyCode): Cart {
   return draft?.currency === currency ? draft.cart : EMPTY_CART;
 }
 
-export function useCart(): Cart {
+/** Re-renders only when the part that `select` returns changes. */
+export function useCartSelection<Value>(select: (cart: Cart) => Value): Value {
   const { currency } = useWorkspace().store;
-  return useDraftValue('cart', (draft) => selectCart(draft, currency));
+  return useDraftValue('cart', (draft) => select(selectCart(draft, currency)));
 }
 
-export function useCartLine(productId: string): SaleLine | undefined {
-  const { currency } = useWorkspace().store;
-  return useDraftValue('cart', (draft) => findLine(selectCart(draft, currency), productId));
+export function useCart(): Cart {
+  return useCartSelection((cart) => cart);
 }
 
 type CartEditor = {
@@ -52,12 +52,12 @@ export function useCartEditor(): CartEditor {
   const setCart = (cart: Cart): void =>
     setDraft({ saleId: generateId(context), currency: store.currency, cart });
 
-  function offerUndo(previousCart: Cart, line: SaleLine): void {
+  function offerUndo(previousCart: Cart, line: CartLine): void {
     showMessage({
-      text: t('common.lineRemoved', { name: line.nameSnapshot }),
+      text: t('common.lineRemoved', { name: getLineName(line) }),
       action: {
         label: t('common.undo'),
-        onPress: () => setCart(restoreLine(getCart(), previousCart, line.productId)),
+        onPress: () => setCart(restoreLine(getCart(), previousCart, line.key)),
       },
     });
   }
@@ -79,13 +79,14 @@ export function useCartEditor(): CartEditor {
   return { getCart, editCart };
 }
 
-/** Updates the cart's prices when the screen gains focus, never while the cashier is taking payment. */
+/** Updates the cart's prices when the screen gains focus or a cart is resumed, never while the cashier is taking payment. */
 export function useCartPriceRefresh(): void {
   const { context } = useStoreSession();
   const { getCart, editCart } = useCartEditor();
   const isFocused = useIsFocused();
+  const parkedCarts = useDraftValue('parkedCarts', (drafts) => drafts);
   const refreshPrices = useEffectEvent(async () => {
-    const productIds = getCart().lines.map((line) => line.productId);
+    const productIds = getCart().lines.flatMap((line) => line.productId ?? []);
     if (productIds.length === 0) return;
     const productsById = indexById(await listProductsByIds(context, productIds));
     const refreshedCart = refreshLines(getCart(), productsById);
@@ -93,11 +94,11 @@ export function useCartPriceRefresh(): void {
   });
   useEffect(() => {
     if (isFocused) void refreshPrices();
-  }, [isFocused]);
+  }, [isFocused, parkedCarts]);
 }
 
-/** Calls `effect` when the cart becomes a sale, which is the only time that its draft is deleted. */
-export function useCartConfirmedEffect(effect: () => void): void {
+/** Calls `effect` when the cart is sold or parked, which deletes its draft. */
+export function useCartEndedEffect(effect: () => void): void {
   const hasDraft = useDraftValue('cart', (draft) => draft !== null);
   const runEffect = useEffectEvent(effect);
   useEffect(() => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { showMessage } from '@/providers/messages';
 import { useStoreSession } from '@/providers/store-provider';
-import type { DraftMap, DraftName } from '@/services/drafts';
+import type { DraftChanges, DraftMap, DraftName } from '@/services/drafts';
 
 /** Re-renders only when the part that `select` returns changes. */
 export function useDraftValue<Name extends DraftName, Value>(
@@ -16,13 +16,15 @@ export function useDraftValue<Name extends DraftName, Value>(
 
 type DraftAccess<Draft> = { getDraft: () => Draft | null; setDraft: (draft: Draft | null) => void };
 
-export function useDraftAccess<Name extends DraftName>(name: Name): DraftAccess<DraftMap[Name]> {
+export function useDraftUpdate(): (changes: DraftChanges) => void {
   const { t } = useTranslation();
   const { drafts } = useStoreSession();
-  return {
-    getDraft: () => drafts.getDraft(name),
-    setDraft(draft) {
-      drafts.setDraft(name, draft).catch(() => showMessage({ text: t('errors.notSaved'), hue: 'red' }));
-    },
-  };
+  return (changes) =>
+    void drafts.setDrafts(changes).catch(() => showMessage({ text: t('errors.notSaved'), hue: 'red' }));
+}
+
+export function useDraftAccess<Name extends DraftName>(name: Name): DraftAccess<DraftMap[Name]> {
+  const { drafts } = useStoreSession();
+  const updateDrafts = useDraftUpdate();
+  return { getDraft: () => drafts.getDraft(name), setDraft: (draft) => updateDrafts({ [name]: draft }) };
 }

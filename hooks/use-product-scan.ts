@@ -2,6 +2,8 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { router, type Href } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { listEquivalentBarcodes } from '@/domain/barcode';
+import type { Pack } from '@/domain/packs';
 import { usePermission } from '@/hooks/use-permission';
 import { useConfirmation } from '@/providers/confirmation-provider';
 import { showMessage } from '@/providers/messages';
@@ -10,7 +12,7 @@ import { findProductByCode, type StockedProduct } from '@/services/products/prod
 
 /** Returns a handler that passes a scanned code's product to `onMatch`, or offers the form at `getFormHref`. */
 export function useProductScan(
-  onMatch: (product: StockedProduct) => void,
+  onMatch: (product: StockedProduct, pack: Pack | undefined) => void,
   getFormHref: (barcode: string) => Href,
 ): (code: string) => void {
   const { t } = useTranslation();
@@ -22,7 +24,10 @@ export function useProductScan(
     const product = await findProductByCode(context, code);
     void notificationAsync(product ? NotificationFeedbackType.Success : NotificationFeedbackType.Error);
     if (product) {
-      onMatch(product);
+      onMatch(
+        product,
+        product.packs.find((pack) => listEquivalentBarcodes(code).includes(pack.barcode ?? '')),
+      );
     } else if (canCreate) {
       askConfirmation({
         title: t('scanner.unknownTitle'),

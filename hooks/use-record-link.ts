@@ -11,6 +11,10 @@ export function useRecordLink({ type, id }: RecordKey): (() => void) | undefined
   const hrefs: Partial<Record<RecordType, Href>> = {
     sale: `/sales/${id}`,
     saleVoid: `/sales/${id}`,
+    saleReturn: `/returns/${id}`,
+    accountEntry: `/credit/${id}`,
+    accountReversal: `/credit/${id}`,
+    cashUp: `/cash-ups/${id}`,
     customer: `/customers/${id}`,
     product: `/products/${id}`,
     supplier: `/suppliers/${id}`,

@@ -3,6 +3,7 @@ export type FieldErrorReason =
   | 'barcode_taken'
   | 'out_of_range'
   | 'no_lines'
+  | 'already_returned'
   | 'wrong_password'
   | 'retry_later'
   | 'wrong_pin'

@@ -1,6 +1,7 @@
 import type { SaleLine } from '@/domain/records/sale';
 import type { SaleTerms, SaleTotals } from '@/domain/sale-totals';
 import type { Formatter, Localizer } from '@/lib/format';
+import { getLineName } from '@/lib/pack-names';
 
 export type LabelledValue = { label: string; value: string; isTotal?: boolean };
 
@@ -33,6 +34,6 @@ const SUMMARIZED_LINE_COUNT = 6;
 export function summarizeLines(lines: SaleLine[], { formatQuantity }: Formatter): string {
   const texts = lines
     .slice(0, SUMMARIZED_LINE_COUNT)
-    .map((line) => `${formatQuantity(line.qty)} × ${line.nameSnapshot}`);
+    .map((line) => `${formatQuantity(line.qty)} × ${getLineName(line)}`);
   return texts.join(', ') + (lines.length > SUMMARIZED_LINE_COUNT ? '…' : '');
 }

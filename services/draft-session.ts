@@ -1,12 +1,12 @@
 import type { Unsubscribe } from '@/lib/capabilities';
 import { createEmitter } from '@/lib/emitter';
 import type { StoreContext } from '@/services/context';
-import { deleteDraft, listDrafts, saveDraft, type DraftMap, type DraftName } from '@/services/drafts';
+import { listDrafts, saveDrafts, type DraftChanges, type DraftMap, type DraftName } from '@/services/drafts';
 
 /** A member's drafts in memory, so that a tap shows at once. Each edit is written behind it, in order. */
 export type DraftSession = {
   getDraft: <Name extends DraftName>(name: Name) => DraftMap[Name] | null;
-  setDraft: <Name extends DraftName>(name: Name, content: DraftMap[Name] | null) => Promise<void>;
+  setDrafts: (changes: DraftChanges) => Promise<void>;
   addListener: (listener: () => void) => Unsubscribe;
 };
 
@@ -15,10 +15,10 @@ export async function openDraftSession(context: StoreContext): Promise<DraftSess
   const changeEvents = createEmitter();
   return {
     getDraft: (name) => drafts[name] ?? null,
-    setDraft(name, content) {
-      drafts[name] = content ?? undefined;
+    setDrafts(changes) {
+      Object.assign(drafts, changes);
       changeEvents.emit();
-      return content === null ? deleteDraft(context, name) : saveDraft(context, name, content);
+      return saveDrafts(context, changes);
     },
     addListener: changeEvents.addListener,
   };

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { CartDraft } from '@/domain/cart';
 import type { Timestamp } from '@/domain/time';
@@ -8,6 +8,7 @@ import type { StoreContext } from '@/services/context';
 
 export type DraftMap = {
   cart: CartDraft;
+  parkedCarts: CartDraft[];
   /** A null `receivedAt` means the moment of receiving. The lines are in `draftLines`. */
   delivery: { supplierId: string | null; receivedAt: Timestamp | null };
   count: { category: string | null };
@@ -15,21 +16,26 @@ export type DraftMap = {
 
 export type DraftName = keyof DraftMap;
 
-export async function listDrafts(context: StoreContext): Promise<Partial<DraftMap>> {
-  const rows = await context.database.orm.select().from(drafts).where(eq(drafts.userId, context.userId));
+/** Null stands for no draft. */
+export type DraftChanges = { [Name in DraftName]?: DraftMap[Name] | null };
+
+export async function listDrafts(context: StoreContext): Promise<DraftChanges> {
+  const rows = await context.database.orm
+    .select()
+    .from(drafts)
+    .where(and(eq(drafts.userId, context.userId), isNotNull(drafts.content)));
   return Object.fromEntries(rows.map((row) => [row.name, row.content]));
 }
 
-export function saveDraft<Name extends DraftName>(
-  context: StoreContext,
-  name: Name,
-  content: DraftMap[Name],
-): Promise<void> {
-  return upsertRows(context.database, drafts, [{ userId: context.userId, name, content }]);
+/** Writes all of `changes` or none. */
+export function saveDrafts(context: StoreContext, changes: DraftChanges): Promise<void> {
+  return upsertRows(
+    context.database,
+    drafts,
+    Object.entries(changes).map(([name, content]) => ({ userId: context.userId, name, content })),
+  );
 }
 
-export async function deleteDraft(context: StoreContext, name: DraftName): Promise<void> {
-  await context.database.orm
-    .delete(drafts)
-    .where(and(eq(drafts.userId, context.userId), eq(drafts.name, name)));
+export function deleteDraft(context: StoreContext, name: DraftName): Promise<void> {
+  return saveDrafts(context, { [name]: null });
 }

@@ -1,12 +1,13 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SaleRow } from '@/components/sales/sale-row';
 import { HistoryNotice } from '@/components/sync/history-notice';
-import { IntroCard } from '@/components/ui/card';
+import { Card, IntroCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
 import { Row } from '@/components/ui/layout';
+import { LinkRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
@@ -15,17 +16,19 @@ import { RecordScreen } from '@/components/ui/record-screen';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/text';
 import { formatPhone } from '@/domain/phone';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
+import { describeBalance } from '@/lib/documents/account-documents';
 import { useStoreSession } from '@/providers/store-provider';
 import { deleteCustomer, setCustomerArchived } from '@/services/customers/customer-commands';
 import { findCustomer, type CustomerDetail } from '@/services/customers/customer-queries';
 import { listSales } from '@/services/sales/sale-queries';
 
 function CustomerView({ customer }: { customer: CustomerDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatInteger } = useFormatter();
+  const localizer = useLocalizer();
+  const { t, formatMoney, formatInteger } = localizer;
+  const balance = describeBalance(customer.debt, localizer);
   const { context } = useStoreSession();
   const canEdit = usePermission('manage_customers');
   const canDelete = usePermission('void_sale');
@@ -71,6 +74,14 @@ function CustomerView({ customer }: { customer: CustomerDetail }): ReactNode {
               </Row>
             </IntroCard>
             {hasNegativePoints && <Notice hue="red" text={t('customers.negativePoints')} />}
+            <Card>
+              <LinkRow
+                badge={{ icon: 'notebook', hue: customer.debt > 0 ? 'orange' : 'green' }}
+                title={t('credit.account')}
+                detail={`${balance.label} ${balance.value}`}
+                onPress={() => router.push(`/customers/${customer.id}/account`)}
+              />
+            </Card>
             <HistoryNotice />
             <SectionTitle text={t('customers.purchases')} />
           </>

@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { SearchInput } from '@/components/ui/input';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
 import { formatPhone } from '@/domain/phone';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { usePagedQuery } from '@/hooks/use-store-query';
 import { listCustomers, type CustomerDetail } from '@/services/customers/customer-queries';
@@ -19,7 +19,7 @@ type CustomerListProps = {
 };
 
 export function CustomerList({ header, isArchived, onSelect, onCreate }: CustomerListProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatMoney } = useLocalizer();
   const canCreate = usePermission('manage_customers');
   const [search, setSearch] = useState('');
   return (
@@ -48,6 +48,9 @@ export function CustomerList({ header, isArchived, onSelect, onCreate }: Custome
             hue={customer.points < 0 ? 'red' : 'violet'}
             label={t('customers.pointCount', { count: customer.points })}
           />
+          {customer.debt > 0 && (
+            <Pill hue="orange" label={`${t('credit.owes')} ${formatMoney(customer.debt)}`} />
+          )}
         </ListRow>
       )}
     />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { ExpenseCategoryField } from '@/components/expenses/expense-category-field';
 import { DayField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
 import { MoneyField, TextField } from '@/components/forms/text-field';
@@ -20,13 +21,7 @@ import { useToday } from '@/hooks/use-today';
 import { textCodec } from '@/lib/form-schemas';
 import { showMessage } from '@/providers/messages';
 import { useStoreSession } from '@/providers/store-provider';
-import {
-  createExpense,
-  deleteExpense,
-  findExpense,
-  listExpenseCategories,
-  updateExpense,
-} from '@/services/expenses/expenses';
+import { createExpense, deleteExpense, findExpense, updateExpense } from '@/services/expenses/expenses';
 
 type ExpenseFormProps = {
   expense?: Expense;
@@ -38,10 +33,6 @@ function ExpenseForm({ expense, onSubmit, children }: ExpenseFormProps): ReactNo
   const { t } = useTranslation();
   const { money } = useNumberCodecs();
   const today = useToday();
-  const categoriesInUse = useStoreQuery(listExpenseCategories).data ?? [];
-  const categories = [
-    ...new Set([...t('expenses.usualCategories', { returnObjects: true }), ...categoriesInUse]),
-  ];
   const { shape } = expenseFieldsSchema;
   const form = useForm({
     initialValues: {
@@ -62,7 +53,7 @@ function ExpenseForm({ expense, onSubmit, children }: ExpenseFormProps): ReactNo
     <FormScreen title={expense ? t('expenses.edit') : t('expenses.new')} form={form}>
       <Card>
         <MoneyField name="amount" label={t('common.amount')} isRequired />
-        <TextField name="category" label={t('products.category')} isRequired suggestions={categories} />
+        <ExpenseCategoryField />
         <DayField name="date" label={t('common.date')} isRequired maxDay={today} />
         <TextField name="note" label={t('common.note')} multiline />
       </Card>

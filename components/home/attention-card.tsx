@@ -4,15 +4,18 @@ import type { ReactNode } from 'react';
 import { Card } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/list-row';
 import { shiftDay } from '@/domain/periods';
+import type { RefundExcess } from '@/domain/records/refund-excess';
 import { useAction } from '@/hooks/use-action';
 import { useLocalizer } from '@/hooks/use-formatter';
 import { useIsOwner } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
-import { describeTill } from '@/lib/format';
+import { describeTill, joinDetails } from '@/lib/format';
 import { useConfirmation } from '@/providers/confirmation-provider';
 import { useStoreSession } from '@/providers/store-provider';
-import { countUndecidedSales } from '@/services/sales/set-aside-sales';
+import { listUnreviewedExcesses, markExcessReviewed } from '@/services/sales/returns';
+import { countUndecidedRecords } from '@/services/sales/set-aside';
+import { listMembers } from '@/services/store/members';
 import { listTillsUnsyncedSince, retireTill, type NamedTill } from '@/services/store/tills';
 
 /** A till that synced neither today nor yesterday is listed. */
@@ -41,14 +44,45 @@ function SilentTillRow({ till }: { till: NamedTill }): ReactNode {
   );
 }
 
-/** Sales that were set aside and tills that have stopped syncing. */
+function ExcessRow({ excess }: { excess: RefundExcess }): ReactNode {
+  const { t, formatMoney, formatDateTime } = useLocalizer();
+  const { context } = useStoreSession();
+  const askConfirmation = useConfirmation();
+  const review = useAction(() => markExcessReviewed(context, excess.id));
+  const name = useStoreQuery(listMembers).data?.find((member) => member.id === excess.createdBy)?.displayName;
+  const title = t('returns.excess', { amount: formatMoney(excess.total) });
+  const confirmation = {
+    title,
+    message: t('returns.excessMessage', {
+      number: excess.number,
+      name,
+      time: formatDateTime(excess.createdAt),
+    }),
+    cancelLabel: t('common.close'),
+    confirmLabel: t('returns.markReviewed'),
+    onConfirm: review.run,
+  };
+  return (
+    <LinkRow
+      badge={{ icon: 'cash-refund', hue: 'red' }}
+      title={title}
+      detail={joinDetails([excess.number, name])}
+      onPress={() => askConfirmation(confirmation)}
+    />
+  );
+}
+
+/** Sales that were set aside, refunds paid twice and tills that have stopped syncing. */
 export function AttentionCard(): ReactNode {
   const { t } = useLocalizer();
-  const undecidedCount = useStoreQuery(countUndecidedSales).data ?? 0;
-  const hasUndecidedSales = useIsOwner() && undecidedCount > 0;
+  const undecidedCount = useStoreQuery(countUndecidedRecords).data ?? 0;
+  const unreviewedExcesses = useStoreQuery(listUnreviewedExcesses).data ?? [];
+  const isOwner = useIsOwner();
+  const hasUndecidedSales = isOwner && undecidedCount > 0;
+  const excesses = isOwner ? unreviewedExcesses : [];
   const silentTills =
     useStoreQuery(listTillsUnsyncedSince, shiftDay(useToday(), -SILENT_DAY_COUNT)).data ?? [];
-  if (!hasUndecidedSales && silentTills.length === 0) return null;
+  if (!hasUndecidedSales && excesses.length + silentTills.length === 0) return null;
   return (
     <Card title={t('home.attention')}>
       {hasUndecidedSales && (
@@ -59,6 +93,9 @@ export function AttentionCard(): ReactNode {
           onPress={() => router.push('/sales/set-aside')}
         />
       )}
+      {excesses.map((excess) => (
+        <ExcessRow key={excess.id} excess={excess} />
+      ))}
       {silentTills.map((till) => (
         <SilentTillRow key={till.id} till={till} />
       ))}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { AttentionCard } from '@/components/home/attention-card';
 import { FiguresCard } from '@/components/home/figures-card';
+import { GlanceCard } from '@/components/home/glance-card';
 import { HomeFrame } from '@/components/home/home-frame';
 import { MainTiles } from '@/components/home/main-tiles';
 import { OwnSalesCard } from '@/components/home/own-sales-card';
 import { Shortcuts } from '@/components/home/shortcuts';
-import { StockGlance } from '@/components/home/stock-glance';
 import { RevenueChart } from '@/components/reports/revenue-chart';
 import { TopProducts } from '@/components/reports/top-products';
 import { HistoryNotice } from '@/components/sync/history-notice';
@@ -38,7 +38,7 @@ export function HomeScreen(): ReactNode {
           <EmptyState icon="cart" text={t('home.noSales')} isCompact />
         </Card>
       )}
-      <StockGlance />
+      <GlanceCard />
       {canViewReports && hasSales && <RevenueChart range={range} />}
       {canViewReports && hasSales && <TopProducts range={range} />}
       <Shortcuts />

@@ -19,6 +19,7 @@ const SHORTCUTS: { labelKey: ParseKeys; icon: IconName; href: Href; permissions?
     href: '/expenses',
     permissions: ['manage_expenses', 'view_reports'],
   },
+  { labelKey: 'cash.title', icon: 'cash-register', href: '/cash-ups', permissions: ['sell', 'view_reports'] },
   { labelKey: 'deliveries.title', icon: 'truck', href: '/deliveries', permissions: ['receive_delivery'] },
   { labelKey: 'counts.title', icon: 'clipboard-check', href: '/counts', permissions: ['stock_count'] },
   { labelKey: 'suppliers.title', icon: 'store', href: '/suppliers', permissions: ['receive_delivery'] },

@@ -17,17 +17,18 @@ import { RecordScreen } from '@/components/ui/record-screen';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/text';
 import { CaptionedValue } from '@/components/ui/value-row';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
+import { describePack, formatStock } from '@/lib/pack-names';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
 import { deleteProduct, setProductArchived } from '@/services/products/product-commands';
 import { findProductDetail, type ProductDetail } from '@/services/products/product-queries';
 import { listMovements } from '@/services/stock/movements';
 
 function ProductFacts({ product }: { product: ProductDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatQuantity, formatPercentage } = useFormatter();
+  const localizer = useLocalizer();
+  const { t, formatMoney, formatQuantity, formatPercentage } = localizer;
   const { vatRatePct } = useWorkspace().store;
   return (
     <>
@@ -40,7 +41,11 @@ function ProductFacts({ product }: { product: ProductDetail }): ReactNode {
           <FigureTile
             hue={STOCK_LEVEL_HUES[product.stockLevel]}
             label={t('tabs.stock')}
-            value={formatQuantity(product.stockQty)}
+            value={
+              product.tracksStock
+                ? formatStock(product.stockQty, product.packs, localizer)
+                : t('products.untracked')
+            }
           />
           <FigureTile hue="green" label={t('products.salePrice')} value={formatMoney(product.salePrice)} />
           {product.costPrice !== null && (
@@ -52,7 +57,16 @@ function ProductFacts({ product }: { product: ProductDetail }): ReactNode {
       <Card>
         <Row canWrap>
           <CaptionedValue label={t('products.unit')} value={product.unit} />
-          <CaptionedValue label={t('products.threshold')} value={formatQuantity(product.threshold)} />
+          {product.packs.map((pack) => (
+            <CaptionedValue
+              key={pack.name}
+              label={pack.name}
+              value={describePack(pack, product.unit, localizer)}
+            />
+          ))}
+          {product.tracksStock && (
+            <CaptionedValue label={t('products.threshold')} value={formatQuantity(product.threshold)} />
+          )}
           {product.sku !== null && <CaptionedValue label={t('products.sku')} value={product.sku} />}
           {product.barcode !== null && (
             <CaptionedValue label={t('products.barcode')} value={product.barcode} />
@@ -83,6 +97,13 @@ function ProductView({ product }: { product: ProductDetail }): ReactNode {
       onRestore={() => setProductArchived(context, product.id, false)}
     />
   );
+  if (!product.tracksStock) {
+    return (
+      <Screen title={t('products.product')} isScrollable footer={canManage && actions}>
+        <ProductFacts product={product} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('products.product')} footer={canManage && actions}>
       <PagedList

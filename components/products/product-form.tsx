@@ -6,7 +6,8 @@ import { SwitchField } from '@/components/forms/choice-fields';
 import { CollapsibleFields, FieldPair } from '@/components/forms/form-layout';
 import { FormScreen } from '@/components/forms/form-screen';
 import { MoneyField, NumberField, TextField } from '@/components/forms/text-field';
-import { ScanButton } from '@/components/scanner/scan-button';
+import { BarcodeField } from '@/components/products/barcode-field';
+import { PacksField } from '@/components/products/packs-field';
 import { Card } from '@/components/ui/card';
 import { normalizeScannedCode } from '@/domain/barcode';
 import type { Quantity } from '@/domain/quantity';
@@ -48,21 +49,29 @@ export function ProductForm({ isNew, initial, onSubmit }: ProductFormProps): Rea
       sku: initial.sku ?? '',
       lowStockThreshold: codecs.integer.formatValue(initial.lowStockThreshold ?? null),
       vatExempt: initial.vatExempt ?? false,
+      tracksStock: initial.tracksStock ?? true,
+      packs: initial.packs ?? [],
     },
-    schema: z.object({
-      name: textCodec.parseWith(shape.name),
-      salePrice: codecs.money.parseWith(shape.salePrice),
-      // A cost is a dated entry, so it can be replaced but not removed.
-      costPrice: codecs.money.parseWith(hasCost ? moneySchema : moneySchema.nullable()),
-      openingStock: codecs.quantity.parseWith(quantitySchema.nullable()),
-      unit: textCodec.parseWith(shape.unit),
-      category: textCodec.parseWith(shape.category),
-      barcode: textCodec.parseWith(shape.barcode.transform((code) => code && normalizeScannedCode(code))),
-      sku: textCodec.parseWith(shape.sku),
-      lowStockThreshold: codecs.integer.parseWith(shape.lowStockThreshold),
-      vatExempt: shape.vatExempt,
-    }),
-    onSubmit: ({ openingStock, ...input }) => onSubmit(input, openingStock ?? 0),
+    schema: (values) =>
+      z.object({
+        name: textCodec.parseWith(shape.name),
+        salePrice: codecs.money.parseWith(shape.salePrice),
+        // A cost is a dated entry, so it can be replaced but not removed.
+        costPrice: codecs.money.parseWith(hasCost ? moneySchema : moneySchema.nullable()),
+        openingStock: codecs.quantity.parseWith(quantitySchema.nullable()),
+        unit: textCodec.parseWith(shape.unit),
+        category: textCodec.parseWith(shape.category),
+        barcode: textCodec.parseWith(shape.barcode.transform((code) => code && normalizeScannedCode(code))),
+        sku: textCodec.parseWith(shape.sku),
+        lowStockThreshold: codecs.integer.parseWith(shape.lowStockThreshold),
+        vatExempt: shape.vatExempt,
+        tracksStock: shape.tracksStock,
+        packs: shape.packs.refine(
+          (packs) => packs.every((pack) => pack.barcode !== values.barcode),
+          t('packs.sameBarcode'),
+        ),
+      }),
+    onSubmit: ({ openingStock, ...input }) => onSubmit(input, input.tracksStock ? (openingStock ?? 0) : 0),
   });
 
   return (
@@ -77,7 +86,7 @@ export function ProductForm({ isNew, initial, onSubmit }: ProductFormProps): Rea
             hint={store.vatRatePct > 0 ? t('products.costHint') : undefined}
           />
         </FieldPair>
-        {isNew && (
+        {isNew && form.values.tracksStock && (
           <NumberField
             name="openingStock"
             label={t('products.openingStock')}
@@ -92,16 +101,11 @@ export function ProductForm({ isNew, initial, onSubmit }: ProductFormProps): Rea
           autoCapitalize="none"
           suggestions={[...new Set([...unitsInUse, ...commonUnits])]}
         />
+        <PacksField unit={form.values.unit ?? ''} />
       </Card>
       <Card title={t('products.details')}>
         <TextField name="category" label={t('products.category')} suggestions={categories} />
-        <TextField
-          name="barcode"
-          label={t('products.barcode')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          trailing={<ScanButton onScan={(code) => void form.setFieldValue('barcode', code)} />}
-        />
+        <BarcodeField />
         <CollapsibleFields title={t('common.moreOptions')} fieldNames={['sku', 'lowStockThreshold']}>
           <FieldPair>
             <TextField name="sku" label={t('products.sku')} autoCapitalize="characters" autoCorrect={false} />
@@ -113,6 +117,11 @@ export function ProductForm({ isNew, initial, onSubmit }: ProductFormProps): Rea
             />
           </FieldPair>
           {store.vatRatePct > 0 && <SwitchField name="vatExempt" label={t('products.vatExempt')} />}
+          <SwitchField
+            name="tracksStock"
+            label={t('products.tracksStock')}
+            hint={t('products.tracksStockHint')}
+          />
         </CollapsibleFields>
       </Card>
     </FormScreen>

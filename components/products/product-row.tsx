@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ProductFlag, STOCK_LEVEL_HUES } from '@/components/products/stock-level';
 import { ListRow } from '@/components/ui/list-row';
 import { Amount } from '@/components/ui/text';
-import { useFormatter } from '@/hooks/use-formatter';
+import { splitIntoPacks } from '@/domain/packs';
+import { useLocalizer } from '@/hooks/use-formatter';
+import { formatStock } from '@/lib/pack-names';
 import type { StockedProduct } from '@/services/products/product-queries';
 
 export function ProductRow({
@@ -14,16 +15,21 @@ export function ProductRow({
   product: StockedProduct;
   onPress: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useFormatter();
+  const localizer = useLocalizer();
+  const { t, formatMoney, formatQuantity } = localizer;
+  const { stockQty, packs, tracksStock } = product;
+  const stockInPacks =
+    tracksStock && splitIntoPacks(stockQty, packs) && formatStock(stockQty, packs, localizer);
   return (
     <ListRow
       badge={{ name: product.name, hue: product.archived ? 'slate' : STOCK_LEVEL_HUES[product.stockLevel] }}
       title={product.name}
-      detail={`${formatMoney(product.salePrice)} / ${product.unit}`}
+      detail={[`${formatMoney(product.salePrice)} / ${product.unit}`, stockInPacks]
+        .filter(Boolean)
+        .join('\n')}
       onPress={onPress}
     >
-      <Amount>{t('products.stockCount', { quantity: formatQuantity(product.stockQty) })}</Amount>
+      {tracksStock && <Amount>{t('products.stockCount', { quantity: formatQuantity(stockQty) })}</Amount>}
       <ProductFlag product={product} />
     </ListRow>
   );

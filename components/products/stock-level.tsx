@@ -6,7 +6,8 @@ import { Text } from '@/components/ui/text';
 import type { Hue } from '@/constants/colors';
 import type { Quantity } from '@/domain/quantity';
 import { getStockLevel, type StockLevel } from '@/domain/stock-level';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
+import { describeStock } from '@/lib/pack-names';
 import type { StockedProduct } from '@/services/products/product-queries';
 
 export const STOCK_LEVEL_HUES: Record<StockLevel, Hue> = { normal: 'blue', low: 'yellow', negative: 'red' };
@@ -30,8 +31,8 @@ export function RemainingStock({
   product: StockedProduct;
   reservedQty: Quantity;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatQuantity } = useFormatter();
+  const localizer = useLocalizer();
+  if (!product.tracksStock) return null;
   const remainingQty = product.stockQty - reservedQty;
   const level = getStockLevel(remainingQty, product.threshold);
   return (
@@ -40,7 +41,7 @@ export function RemainingStock({
       color={level === 'normal' ? 'secondaryText' : STOCK_LEVEL_HUES[level]}
       numberOfLines={1}
     >
-      {t('products.stockCount', { quantity: formatQuantity(remainingQty) })}
+      {describeStock({ ...product, stockQty: remainingQty }, localizer)}
     </Text>
   );
 }

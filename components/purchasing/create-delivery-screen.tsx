@@ -17,9 +17,10 @@ import { ValueRow } from '@/components/ui/value-row';
 import { useAction } from '@/hooks/use-action';
 import { useDeliveryHeader } from '@/hooks/use-delivery-header';
 import { useDraftAccess } from '@/hooks/use-draft';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useFormatter, useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
+import { appendPackName, describeStock } from '@/lib/pack-names';
 import { showMessage } from '@/providers/messages';
 import { useStoreSession } from '@/providers/store-provider';
 import { receiveDelivery } from '@/services/purchasing/deliveries';
@@ -62,14 +63,19 @@ function DeliveryHeaderCard(): ReactNode {
 }
 
 function DeliveryRow({ product, onPress }: { product: DraftProduct; onPress: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useFormatter();
+  const localizer = useLocalizer();
+  const { formatMoney, formatQuantity } = localizer;
   const { line, name } = product;
   const detail = line
     ? `${formatQuantity(line.qty)} × ${formatMoney(line.unitCost)}`
-    : t('products.stockCount', { quantity: formatQuantity(product.stockQty) });
+    : describeStock(product, localizer);
   return (
-    <ListRow badge={{ name, hue: line ? 'orange' : 'slate' }} title={name} detail={detail} onPress={onPress}>
+    <ListRow
+      badge={{ name, hue: line ? 'orange' : 'slate' }}
+      title={appendPackName(name, line?.pack)}
+      detail={detail}
+      onPress={onPress}
+    >
       {line ? <Amount color="amountDue">{formatMoney(line.lineCost)}</Amount> : <Icon name="plus-circle" />}
     </ListRow>
   );

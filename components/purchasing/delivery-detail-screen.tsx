@@ -18,6 +18,7 @@ import { computeLineCost } from '@/domain/records/delivery';
 import { useFormatter } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { appendPackName } from '@/lib/pack-names';
 import { useStoreSession } from '@/providers/store-provider';
 import { cancelDelivery, findDelivery, type DeliveryDetail } from '@/services/purchasing/deliveries';
 
@@ -85,7 +86,7 @@ function DeliveryView({ delivery }: { delivery: DeliveryDetail }): ReactNode {
         renderItem={(line) => (
           <ListRow
             badge={{ name: line.name, hue: 'orange' }}
-            title={line.name}
+            title={appendPackName(line.name, line.pack)}
             detail={`${formatQuantity(line.qty)} × ${formatMoney(line.unitCost)}`}
             onPress={() => router.push(`/products/${line.productId}`)}
           >
@@ -99,7 +100,7 @@ function DeliveryView({ delivery }: { delivery: DeliveryDetail }): ReactNode {
           message={t('deliveries.cancelMessage')}
           submitLabel={t('deliveries.cancel')}
           reasons={t('deliveries.cancelReasons', { returnObjects: true })}
-          lines={delivery.lines}
+          productIds={delivery.lines.map((line) => line.productId)}
           movedAt={delivery.receivedAt}
           onSubmit={(request) => cancelDelivery(context, delivery.id, request)}
           onClose={() => setIsCancelling(false)}

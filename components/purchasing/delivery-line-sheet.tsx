@@ -6,27 +6,50 @@ import { FieldPair } from '@/components/forms/form-layout';
 import { FormSheet } from '@/components/forms/form-screen';
 import { MoneyField, NumberField } from '@/components/forms/text-field';
 import type { LineSheetProps } from '@/components/stock/draft-product-list';
+import { ChoiceChips } from '@/components/ui/chips';
 import { ValueRow } from '@/components/ui/value-row';
-import { computeLineCost, isLineCostInRange } from '@/domain/records/delivery';
+import { snapshotPack, type PackUnit } from '@/domain/packs';
+import { ONE_UNIT } from '@/domain/quantity';
+import { computeLineCost, isLineInRange } from '@/domain/records/delivery';
+import { computeCostValue } from '@/domain/records/product-cost';
 import { moneySchema, positiveQuantitySchema } from '@/domain/schemas';
 import { useForm } from '@/hooks/use-form';
 import { useFormatter, useNumberCodecs } from '@/hooks/use-formatter';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
 import { saveDraftLines } from '@/services/stock/draft-lines';
 
-export function DeliveryLineSheet({ product, removeButton, onSaved, onClose }: LineSheetProps): ReactNode {
+export function DeliveryLineSheet({
+  product,
+  scannedPack,
+  removeButton,
+  onSaved,
+  onClose,
+}: LineSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { context } = useStoreSession();
   const { quantity, money } = useNumberCodecs();
   const costHint = useWorkspace().store.vatRatePct > 0 ? t('products.costHint') : undefined;
+  const { line: savedLine } = product;
+  const packs = [...product.packs, ...(savedLine?.pack ? [savedLine.pack] : [])];
+  const findPack = (name: string): PackUnit | undefined =>
+    snapshotPack(packs.find((pack) => pack.name === name));
+  const formatLatestCost = (pack?: PackUnit): string =>
+    money.formatValue(
+      product.cost && computeCostValue(product.cost, pack?.size ?? ONE_UNIT, product.priceCurrency),
+    );
   const schema = z
-    .object({ qty: quantity.parseWith(positiveQuantitySchema), unitCost: money.parseWith(moneySchema) })
-    .refine(isLineCostInRange, { path: ['unitCost'], error: t('validation.tooLarge') });
+    .object({
+      qty: quantity.parseWith(positiveQuantitySchema),
+      unitCost: money.parseWith(moneySchema),
+      pack: z.string().transform(findPack),
+    })
+    .refine(isLineInRange, { path: ['unitCost'], error: t('validation.tooLarge') });
   const form = useForm({
     initialValues: {
-      qty: quantity.formatValue(product.line?.qty ?? null),
-      unitCost: money.formatValue(product.line?.unitCost ?? product.costPrice),
+      qty: quantity.formatValue(savedLine?.qty ?? null),
+      unitCost: savedLine ? money.formatValue(savedLine.unitCost) : formatLatestCost(scannedPack),
+      pack: (savedLine ? savedLine.pack : scannedPack)?.name ?? '',
     },
     schema,
     async onSubmit(line) {
@@ -37,12 +60,25 @@ export function DeliveryLineSheet({ product, removeButton, onSaved, onClose }: L
   const preview = schema.safeParse(form.values).data;
   return (
     <FormSheet title={product.name} form={form} onClose={onClose}>
+      {product.packs.length > 0 && (
+        <ChoiceChips
+          label={t('products.unit')}
+          options={[
+            { value: '', label: product.unit },
+            ...product.packs.map(({ name }) => ({ value: name, label: name })),
+          ]}
+          value={form.values.pack}
+          onChange={(pack) =>
+            void form.setValues({ ...form.values, pack, unitCost: formatLatestCost(findPack(pack)) })
+          }
+        />
+      )}
       <FieldPair>
         <NumberField
           name="qty"
           label={t('common.quantity')}
           isRequired
-          suffix={product.unit}
+          suffix={form.values.pack || product.unit}
           autoFocus
           onSubmitEditing={form.submit}
         />

@@ -15,13 +15,14 @@ import { usePeriodParameter } from '@/hooks/use-period-parameter';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
-import { buildReport, REPORT_KINDS } from '@/services/reports/reports';
+import { buildReport, listReportKinds, REPORT_KINDS } from '@/services/reports/reports';
 
 export function ReportsScreen(): ReactNode {
   const localizer = useLocalizer();
   const { t, formatRange } = localizer;
   const parameters = useLocalSearchParams();
   const kind = REPORT_KINDS.find((candidate) => candidate === parameters.kind) ?? 'sales';
+  const kinds = useStoreQuery(listReportKinds).data ?? [];
   const [chosenPeriod, setPeriod] = usePeriodParameter();
   const period = chosenPeriod ?? 'month';
   const range = resolvePeriod(period, useToday());
@@ -34,7 +35,7 @@ export function ReportsScreen(): ReactNode {
       <IntroCard overline={formatRange(range)} title={t('tabs.reports')}>
         <ChoiceChips
           label={t('tabs.reports')}
-          options={REPORT_KINDS.map((value) => ({ value, label: t(`reports.kinds.${value}`) }))}
+          options={kinds.map((value) => ({ value, label: t(`reports.kinds.${value}`) }))}
           value={kind}
           onChange={(value) => router.setParams({ kind: value })}
         />

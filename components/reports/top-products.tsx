@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import type { DayRange } from '@/domain/periods';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
-import { listTopProducts, type ProductRanking } from '@/services/reports/product-figures';
+import { getFiguresName, listTopProducts, type ProductRanking } from '@/services/reports/product-figures';
 
 export function TopProducts({ range }: { range: DayRange }): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function TopProducts({ range }: { range: DayRange }): ReactNode {
             <Ranking
               hue="blue"
               items={products.map((product) => ({
-                label: product.name ?? t('reports.unknownProduct'),
+                label: getFiguresName(product, t),
                 value: product[ranking],
                 valueText: formatValue(product[ranking]),
                 onPress: () => router.push(`/products/${product.productId}`),

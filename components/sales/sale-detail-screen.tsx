@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DocumentBlocks } from '@/components/sales/document-blocks';
+import { ReversalButtons } from '@/components/sales/reversal-buttons';
 import { SaleStatusPill } from '@/components/sales/sale-row';
-import { ReversalSheet } from '@/components/stock/reversal-sheet';
 import { Button } from '@/components/ui/button';
 import { Card, IntroCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
@@ -13,42 +13,34 @@ import { LinkRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { RecordScreen } from '@/components/ui/record-screen';
 import { Screen } from '@/components/ui/screen';
+import { listSalePayments } from '@/domain/payments';
 import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { listSaleBlocks } from '@/lib/documents/receipt-document';
-import { useStoreSession } from '@/providers/store-provider';
-import { findSale, type SaleDetail } from '@/services/sales/sale-queries';
-import { voidSale } from '@/services/sales/void-sale';
+import { joinDetails } from '@/lib/format';
+import { getMeansName } from '@/lib/payment-names';
+import { findSaleWithReturns, type SaleWithReturns } from '@/services/sales/returns';
 
-function SaleView({ sale }: { sale: SaleDetail }): ReactNode {
+function SaleView({ sale }: { sale: SaleWithReturns }): ReactNode {
   const localizer = useLocalizer();
   const { t, formatMoney, formatDateTime } = localizer;
-  const { context } = useStoreSession();
-  const canVoid = usePermission('void_sale') && sale.status === 'completed';
-  const [isVoiding, setIsVoiding] = useState(false);
+  const payments = listSalePayments(sale);
+  const [firstPayment] = payments;
+  const canReverse = usePermission('void_sale') && sale.status === 'completed';
   return (
     <Screen
       title={t('sales.sale')}
       isScrollable
       footer={
-        <Row>
-          {canVoid && (
-            <Button
-              isFlexible
-              variant="outlined"
-              isDestructive
-              label={t('sales.void')}
-              onPress={() => setIsVoiding(true)}
-            />
-          )}
+        <>
+          {canReverse && <ReversalButtons sale={sale} />}
           <Button
-            isFlexible
             icon="receipt-text"
             label={t('receipt.title')}
             onPress={() => router.push(`/sales/${sale.id}/receipt`)}
           />
-        </Row>
+        </>
       }
     >
       <IntroCard
@@ -63,7 +55,9 @@ function SaleView({ sale }: { sale: SaleDetail }): ReactNode {
             width="half"
             hue="slate"
             label={t('sales.payment')}
-            value={t(`sales.paymentMethods.${sale.paymentMethod}`)}
+            value={
+              firstPayment && payments.length === 1 ? getMeansName(firstPayment, t) : t('payments.several')
+            }
           />
         </Row>
       </IntroCard>
@@ -87,21 +81,21 @@ function SaleView({ sale }: { sale: SaleDetail }): ReactNode {
           />
         </Card>
       )}
+      {sale.returns
+        .filter(({ lines }) => lines.length > 0)
+        .map((saleReturn) => (
+          <Card key={saleReturn.id}>
+            <LinkRow
+              badge={{ icon: 'keyboard-return', hue: 'orange' }}
+              title={joinDetails([t('returns.title'), formatMoney(saleReturn.total)])}
+              detail={joinDetails([formatDateTime(saleReturn.createdAt), saleReturn.authorName])}
+              onPress={() => router.push(`/returns/${saleReturn.id}`)}
+            />
+          </Card>
+        ))}
       <Card title={t('common.lineCount', { count: sale.lines.length })}>
         <DocumentBlocks blocks={listSaleBlocks(sale, localizer)} />
       </Card>
-      {isVoiding && (
-        <ReversalSheet
-          title={t('sales.voidTitle', { number: sale.number })}
-          message={t('sales.voidMessage', { total: formatMoney(sale.total) })}
-          submitLabel={t('sales.void')}
-          reasons={t('sales.voidReasons', { returnObjects: true })}
-          lines={sale.lines}
-          movedAt={sale.createdAt}
-          onSubmit={(request) => voidSale(context, { ...request, saleId: sale.id })}
-          onClose={() => setIsVoiding(false)}
-        />
-      )}
     </Screen>
   );
 }
@@ -110,7 +104,7 @@ export function SaleDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { saleId } = useLocalSearchParams<{ saleId: string }>();
   return (
-    <RecordScreen title={t('sales.sale')} query={useStoreQuery(findSale, saleId)}>
+    <RecordScreen title={t('sales.sale')} query={useStoreQuery(findSaleWithReturns, saleId)}>
       {(sale) => <SaleView sale={sale} />}
     </RecordScreen>
   );

@@ -8,7 +8,7 @@ import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Pill } from '@/components/ui/pill';
 import { Amount } from '@/components/ui/text';
-import type { PaymentMethod } from '@/domain/records/sale';
+import { listSalePayments, sumPayments, type PaymentMethod } from '@/domain/payments';
 import { useFormatter } from '@/hooks/use-formatter';
 import { joinDetails } from '@/lib/format';
 import type { SaleDetail } from '@/services/sales/sale-queries';
@@ -33,13 +33,22 @@ export function SaleRow({ sale }: { sale: SaleDetail }): ReactNode {
   const isVoided = sale.status === 'voided';
   return (
     <ListRow
-      badge={{ icon: PAYMENT_ICONS[sale.paymentMethod], hue: isVoided ? 'red' : 'blue' }}
+      badge={{
+        icon:
+          sumPayments(listSalePayments(sale), 'account') > 0 ? 'notebook' : PAYMENT_ICONS[sale.paymentMethod],
+        hue: isVoided ? 'red' : 'blue',
+      }}
       title={sale.number}
       detail={joinDetails([formatShortDateTime(sale.createdAt), sale.cashierName])}
       onPress={() => router.push(`/sales/${sale.id}`)}
     >
       <Amount style={isVoided && styles.voidedAmount}>{formatMoney(sale.total)}</Amount>
       {(isVoided || sale.syncState !== 'synced') && <SaleStatusPill sale={sale} />}
+      {!isVoided && sale.returnedTotal !== null && (
+        <Amount variant="pill" color="orange">
+          {formatMoney(-sale.returnedTotal)}
+        </Amount>
+      )}
     </ListRow>
   );
 }

@@ -8,7 +8,12 @@ import { Notice } from '@/components/ui/notice';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Amount, Text } from '@/components/ui/text';
-import { prepareAcceptedSale, type SaleDecision } from '@/domain/records/set-aside-sale';
+import {
+  isSale,
+  prepareAcceptedRecord,
+  summarizePaidRecord,
+  type SetAsideDecision,
+} from '@/domain/records/set-aside';
 import { useAction } from '@/hooks/use-action';
 import { useLocalizer } from '@/hooks/use-formatter';
 import { usePagedQuery } from '@/hooks/use-store-query';
@@ -16,18 +21,19 @@ import { createFormatter, joinDetails } from '@/lib/format';
 import { summarizeLines } from '@/lib/sale-rows';
 import { useConfirmation } from '@/providers/confirmation-provider';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
-import { decideSales, listUndecidedSales, type UndecidedSale } from '@/services/sales/set-aside-sales';
+import { decideRecords, listUndecidedRecords, type UndecidedRecord } from '@/services/sales/set-aside';
 
-function SetAsideRow({ id, sale, reason, cashierName }: UndecidedSale): ReactNode {
+function SetAsideRow({ id, record, reason, cashierName }: UndecidedRecord): ReactNode {
   const localizer = useLocalizer();
   const { t, language, formatMoney, formatShortDateTime } = localizer;
   const { context } = useStoreSession();
   const { store } = useWorkspace();
   const askConfirmation = useConfirmation();
-  const decision = useAction((value: SaleDecision) => decideSales(context, [id], value));
-  const acceptedSale = prepareAcceptedSale(sale, store);
+  const decision = useAction((value: SetAsideDecision) => decideRecords(context, [id], value));
+  const accepted = prepareAcceptedRecord(record, store);
+  const { label, total } = summarizePaidRecord(record);
   const dismissal = {
-    title: t('setAside.dismissTitle', { number: sale.number }),
+    title: t('setAside.dismissTitle', { name: label }),
     message: t('setAside.dismissMessage'),
     confirmLabel: t('setAside.dismiss'),
     isDestructive: true,
@@ -35,12 +41,16 @@ function SetAsideRow({ id, sale, reason, cashierName }: UndecidedSale): ReactNod
   };
   const footer = (
     <Column gap="sm">
-      <Text variant="hint">{summarizeLines(sale.lines, localizer)}</Text>
+      <Text variant="hint">
+        {isSale(record) ? summarizeLines(record.lines, localizer) : t('credit.lines.repayment')}
+      </Text>
       <Text variant="hint" color="yellow">
         {t(`errors.refusal.${reason}`)}
       </Text>
-      {acceptedSale && acceptedSale !== sale && (
-        <Text variant="label">{t('setAside.recomputed', { total: formatMoney(acceptedSale.total) })}</Text>
+      {accepted && accepted !== record && (
+        <Text variant="label">
+          {t('setAside.recomputed', { total: formatMoney(summarizePaidRecord(accepted).total) })}
+        </Text>
       )}
       <Row>
         <Button
@@ -53,7 +63,7 @@ function SetAsideRow({ id, sale, reason, cashierName }: UndecidedSale): ReactNod
         <Button
           isFlexible
           label={t('setAside.accept')}
-          isDisabled={!acceptedSale}
+          isDisabled={!accepted}
           onPress={() => decision.run('accepted')}
         />
       </Row>
@@ -62,13 +72,11 @@ function SetAsideRow({ id, sale, reason, cashierName }: UndecidedSale): ReactNod
   return (
     <ListRow
       badge={{ icon: 'cart-remove', hue: 'yellow' }}
-      title={sale.number}
-      detail={joinDetails([cashierName, formatShortDateTime(sale.createdAt)])}
+      title={label}
+      detail={joinDetails([cashierName, formatShortDateTime(record.createdAt)])}
       footer={footer}
     >
-      <Amount>
-        {createFormatter(language, { ...store, currency: sale.currency }).formatMoney(sale.total)}
-      </Amount>
+      <Amount>{createFormatter(language, { ...store, currency: record.currency }).formatMoney(total)}</Amount>
     </ListRow>
   );
 }
@@ -77,11 +85,11 @@ export function SetAsideScreen(): ReactNode {
   const { t } = useTranslation();
   const { context } = useStoreSession();
   const { store } = useWorkspace();
-  const query = usePagedQuery(listUndecidedSales, null);
+  const query = usePagedQuery(listUndecidedRecords, null);
   const unchangedIds = (query.data ?? [])
-    .filter(({ sale }) => prepareAcceptedSale(sale, store) === sale)
+    .filter(({ record }) => prepareAcceptedRecord(record, store) === record)
     .map(({ id }) => id);
-  const acceptance = useAction(() => decideSales(context, unchangedIds, 'accepted'));
+  const acceptance = useAction(() => decideRecords(context, unchangedIds, 'accepted'));
   const footer = unchangedIds.length > 1 && (
     <Button
       label={t('setAside.acceptMany', { total: unchangedIds.length })}

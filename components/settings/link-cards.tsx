@@ -61,6 +61,11 @@ export function StoreCard(): ReactNode {
             detail={t('settings.loyaltyHint')}
             onPress={() => router.push('/settings/loyalty')}
           />
+          <LinkRow
+            badge={{ icon: 'cellphone', hue: 'orange' }}
+            title={t('payments.wallets')}
+            onPress={() => router.push('/settings/wallets')}
+          />
         </>
       )}
       {canManageTeam && (

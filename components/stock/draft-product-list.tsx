@@ -6,6 +6,7 @@ import { ProductSearchBar } from '@/components/products/product-search-bar';
 import { Button } from '@/components/ui/button';
 import { ChoiceChips, type Option } from '@/components/ui/chips';
 import { PagedList } from '@/components/ui/paged-list';
+import type { Pack } from '@/domain/packs';
 import { useLineRemoval } from '@/hooks/use-line-removal';
 import { usePermission } from '@/hooks/use-permission';
 import { useProductScan } from '@/hooks/use-product-scan';
@@ -21,6 +22,7 @@ import {
 
 export type LineSheetProps = {
   product: DraftProductDetail;
+  scannedPack?: Pack;
   removeButton: ReactNode;
   onSaved: () => void;
   onClose: () => void;
@@ -37,7 +39,7 @@ type DraftProductListProps = {
 };
 
 type LineEditorProps = Pick<DraftProductListProps, 'draftName' | 'renderSheet'> &
-  Pick<LineSheetProps, 'onSaved' | 'onClose'> & {
+  Pick<LineSheetProps, 'scannedPack' | 'onSaved' | 'onClose'> & {
     productId: string;
     onRemove: ReturnType<typeof useLineRemoval>;
   };
@@ -45,6 +47,7 @@ type LineEditorProps = Pick<DraftProductListProps, 'draftName' | 'renderSheet'> 
 function LineEditor({
   draftName,
   productId,
+  scannedPack,
   renderSheet,
   onSaved,
   onClose,
@@ -66,7 +69,7 @@ function LineEditor({
       }}
     />
   );
-  return renderSheet({ product, removeButton, onSaved, onClose });
+  return renderSheet({ product, scannedPack, removeButton, onSaved, onClose });
 }
 
 /** The products of an open delivery or count. A tap or a scan opens a product's line. */
@@ -81,17 +84,17 @@ export function DraftProductList({
   const { t } = useTranslation();
   const [search, setSearch] = useState('');
   const [scope, setScope] = useState(scopeOptions[0].value);
-  const [editedId, setEditedId] = useState<string | null>(null);
+  const [edited, setEdited] = useState<{ productId: string; scannedPack?: Pack } | null>(null);
   const removeLine = useLineRemoval();
   const canCreate = usePermission('manage_products');
   const handleScan = useProductScan(
-    (product) => setEditedId(product.id),
+    (product, scannedPack) => setEdited({ productId: product.id, scannedPack }),
     (barcode) => ({ pathname: '/products/create', params: { barcode } }),
   );
   const effectiveScope = search === '' ? scope : 'all';
 
   function finishEntry(): void {
-    setEditedId(null);
+    setEdited(null);
     setSearch('');
   }
 
@@ -99,7 +102,7 @@ export function DraftProductList({
     <>
       <PagedList
         query={usePagedQuery(listDraftProducts, { draftName, search, category, scope: effectiveScope })}
-        renderItem={(product) => renderRow(product, () => setEditedId(product.id))}
+        renderItem={(product) => renderRow(product, () => setEdited({ productId: product.id }))}
         emptyState={{
           icon: 'archive',
           text: t(`stock.emptyScopes.${effectiveScope}`),
@@ -124,14 +127,14 @@ export function DraftProductList({
           </>
         }
       />
-      {editedId !== null && (
+      {edited && (
         <LineEditor
-          key={editedId}
+          key={edited.productId}
           draftName={draftName}
-          productId={editedId}
+          {...edited}
           renderSheet={renderSheet}
           onSaved={finishEntry}
-          onClose={() => setEditedId(null)}
+          onClose={() => setEdited(null)}
           onRemove={removeLine}
         />
       )}

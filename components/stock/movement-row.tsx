@@ -12,6 +12,7 @@ import type { MovementDetail, MovementSource } from '@/services/stock/movements'
 const BADGES: Record<MovementSource, BadgeProps> = {
   sale: { icon: 'cart', hue: 'blue' },
   saleVoid: { icon: 'undo', hue: 'red' },
+  saleReturn: { icon: 'keyboard-return', hue: 'orange' },
   delivery: { icon: 'truck', hue: 'orange' },
   deliveryCancellation: { icon: 'undo', hue: 'red' },
   stockCount: { icon: 'clipboard-check', hue: 'green' },

@@ -20,29 +20,24 @@ type ReversalSheetProps = {
   message: string;
   submitLabel: string;
   reasons: string[];
-  /** The reversed document's lines and time. */
-  lines: { productId: string }[];
+  /** The reversed record's products and time. */
+  productIds: string[];
   movedAt: Timestamp;
   onSubmit: (request: ReversalRequest) => Promise<void>;
   onClose: () => void;
 };
 
-/** Voids a sale or cancels a delivery. If a product was counted since, it asks whether that count was right. */
+/** Asks for the reason for a reversal and, if a product was counted since, whether that count was right. */
 export function ReversalSheet({
   message,
   reasons,
-  lines,
+  productIds,
   movedAt,
   onSubmit,
   ...sheetProps
 }: ReversalSheetProps): ReactNode {
   const { t } = useTranslation();
-  const countedProducts =
-    useStoreQuery(
-      listProductsCountedSince,
-      lines.map((line) => line.productId),
-      movedAt,
-    ).data ?? [];
+  const countedProducts = useStoreQuery(listProductsCountedSince, productIds, movedAt).data ?? [];
   const form = useForm({
     initialValues: { reason: '', wasCountRight: null },
     schema: z.object({

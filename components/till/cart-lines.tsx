@@ -9,24 +9,25 @@ import { VirtualList } from '@/components/ui/paged-list';
 import { Amount, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACING } from '@/constants/layout';
-import type { SaleLine } from '@/domain/records/sale';
+import type { CartLine } from '@/domain/cart';
 import { computeLineNet } from '@/domain/sale-totals';
 import { useCart } from '@/hooks/use-cart';
 import { useFormatter } from '@/hooks/use-formatter';
+import { getLineName } from '@/lib/pack-names';
 import { usePalette } from '@/providers/palette-provider';
 
 export const CART_ROW_HEIGHT = 72;
 
-type CartLinesProps = { onEditLine: (productId: string) => void };
+type CartLinesProps = { onEditLine: (lineKey: string) => void };
 
-function CartLineRow({ line, onEditLine }: CartLinesProps & { line: SaleLine }): ReactNode {
+function CartLineRow({ line, onEditLine }: CartLinesProps & { line: CartLine }): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   return (
     <Row style={[styles.row, { borderColor: usePalette().outline }]}>
-      <Touchable onPress={() => onEditLine(line.productId)} style={styles.description}>
+      <Touchable onPress={() => onEditLine(line.key)} style={styles.description}>
         <Text variant="strong" numberOfLines={2}>
-          {line.nameSnapshot}
+          {getLineName(line)}
         </Text>
         <Amount color="amountDue">{formatMoney(computeLineNet(line))}</Amount>
         {line.lineDiscount > 0 && (
@@ -45,7 +46,7 @@ export function CartLines({ onEditLine }: CartLinesProps): ReactNode {
   return (
     <VirtualList
       items={useCart().lines}
-      getKey={(line) => line.productId}
+      getKey={(line) => line.key}
       renderItem={(line) => <CartLineRow line={line} onEditLine={onEditLine} />}
       placeholder={<EmptyState icon="cart" text={t('till.emptyCart')} />}
     />

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CART_ROW_HEIGHT, CartLines } from '@/components/till/cart-lines';
+import { ParkCartButton } from '@/components/till/parked-carts';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/sheet';
@@ -30,6 +31,7 @@ export function ClearCartButton(): ReactNode {
 
   return (
     <Button
+      isFlexible
       variant="outlined"
       label={t('till.clearCart')}
       isDisabled={cart.lines.length === 0}
@@ -38,9 +40,14 @@ export function ClearCartButton(): ReactNode {
   );
 }
 
-type CartSheetProps = { action: ButtonProps; onEditLine: (productId: string) => void; onClose: () => void };
+type CartSheetProps = {
+  action: ButtonProps;
+  canPark?: boolean;
+  onEditLine: (lineKey: string) => void;
+  onClose: () => void;
+};
 
-export function CartSheet({ action, onEditLine, onClose }: CartSheetProps): ReactNode {
+export function CartSheet({ action, canPark, onEditLine, onClose }: CartSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const cart = useCart();
@@ -56,8 +63,9 @@ export function CartSheet({ action, onEditLine, onClose }: CartSheetProps): Reac
           <ValueRow label={t('sales.total')} value={formatMoney(total)} variant="display" color="amountDue" />
           <Row>
             <ClearCartButton />
-            <Button isFlexible isDisabled={cart.lines.length === 0} {...action} />
+            {canPark && <ParkCartButton onParked={onClose} />}
           </Row>
+          <Button isDisabled={cart.lines.length === 0} {...action} />
         </>
       }
     >

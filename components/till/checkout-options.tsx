@@ -36,7 +36,7 @@ export function CheckoutOptions({ cart }: { cart: Cart }): ReactNode {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const { formatMoney, formatPercentage } = formatter;
-  const [openSheet, setOpenSheet] = useState<'cart' | 'discount' | { productId: string } | null>(null);
+  const [openSheet, setOpenSheet] = useState<'cart' | 'discount' | { lineKey: string } | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const formatDiscount = cart.cartDiscountType === 'pct' ? formatPercentage : formatMoney;
 
@@ -45,6 +45,7 @@ export function CheckoutOptions({ cart }: { cart: Cart }): ReactNode {
       <LinkRow
         badge={{ icon: 'account', hue: 'violet' }}
         title={cart.customerName ?? t('till.attachCustomer')}
+        detail={cart.customerId === null ? t('till.customerHint') : null}
         onPress={() => router.push('/sales/customer')}
       />
       {cart.customerId !== null && <PointsOption key={cart.customerId} customerId={cart.customerId} />}
@@ -64,12 +65,12 @@ export function CheckoutOptions({ cart }: { cart: Cart }): ReactNode {
       {openSheet === 'cart' && (
         <CartSheet
           action={{ label: t('common.continue'), onPress: closeSheet }}
-          onEditLine={(productId) => setOpenSheet({ productId })}
+          onEditLine={(lineKey) => setOpenSheet({ lineKey })}
           onClose={closeSheet}
         />
       )}
       {openSheet !== null && typeof openSheet === 'object' && (
-        <LineSheet productId={openSheet.productId} onClose={() => setOpenSheet('cart')} />
+        <LineSheet lineKey={openSheet.lineKey} onClose={() => setOpenSheet('cart')} />
       )}
     </Card>
   );

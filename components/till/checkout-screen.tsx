@@ -1,12 +1,18 @@
 import { router } from 'expo-router';
 import { FormikProvider } from 'formik';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { FormError } from '@/components/forms/form-layout';
 import { CheckoutOptions } from '@/components/till/checkout-options';
 import { PaymentCard } from '@/components/till/payment-card';
+import {
+  createTenderSchema,
+  INITIAL_TENDER_VALUES,
+  omitAccountValues,
+  type TenderValues,
+} from '@/components/till/tender-form';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard';
@@ -18,20 +24,21 @@ import { ValueRow } from '@/components/ui/value-row';
 import {
   buildSaleTerms,
   computeCartTotals,
-  computeTender,
   exceedsDiscountCeiling,
   findCartProblem,
   type CartDraft,
-  type Payment,
 } from '@/domain/cart';
-import { PAYMENT_METHODS } from '@/domain/records/sale';
-import { moneySchema } from '@/domain/schemas';
+import { exceedsCreditLimit } from '@/domain/credit';
+import { sumPayments } from '@/domain/payments';
+import { computeTender, type Tender } from '@/domain/tender';
 import { useDraftAccess, useDraftValue } from '@/hooks/use-draft';
 import { useForm } from '@/hooks/use-form';
 import { useLocalizer, useNumberCodecs } from '@/hooks/use-formatter';
+import { useStoreQuery } from '@/hooks/use-store-query';
 import { listTotalRows } from '@/lib/sale-rows';
 import { hideMessage } from '@/providers/messages';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
+import { findCustomer } from '@/services/customers/customer-queries';
 import { confirmSale } from '@/services/sales/confirm-sale';
 
 function CheckoutForm({
@@ -39,7 +46,7 @@ function CheckoutForm({
   onConfirm,
 }: {
   draft: CartDraft;
-  onConfirm: (payment: Payment) => Promise<void>;
+  onConfirm: (tender: Tender) => Promise<void>;
 }): ReactNode {
   const localizer = useLocalizer();
   const { t, formatMoney } = localizer;
@@ -50,26 +57,25 @@ function CheckoutForm({
   const isDiscountTooLarge = findCartProblem(cart, store) === 'cartDiscount';
   const isAboveCeiling = exceedsDiscountCeiling(cart, store, role.maxDiscountPct);
 
-  const cashSchema = moneySchema.min(
-    totals.total,
-    t('till.tooLittleCash', { total: formatMoney(totals.total) }),
-  );
-  const getSchema = (values: { paymentMethod: string; tendered: string }): z.ZodType<Payment> =>
-    z.object({
-      paymentMethod: z.enum(PAYMENT_METHODS),
-      tendered:
-        values.paymentMethod === 'cash'
-          ? codecs.money.parseWith(cashSchema.nullable())
-          : z.string().transform(() => null),
-    });
+  const hasCustomer = cart.customerId !== null;
+  const customer = useStoreQuery(findCustomer, cart.customerId ?? '').data;
+
+  const getSchema = (values: TenderValues): z.ZodType<Tender> =>
+    createTenderSchema(values, { total: totals.total, hasCustomer, money: codecs.money, localizer });
   const form = useForm({
-    initialValues: { paymentMethod: 'cash', tendered: '' },
+    initialValues: INITIAL_TENDER_VALUES,
     schema: getSchema,
     onSubmit: onConfirm,
     failureText: t('till.saleNotSaved'),
   });
-  const payment = getSchema(form.values).safeParse(form.values).data;
-  const change = payment ? computeTender(payment, totals.total).change : 0;
+  const tender =
+    getSchema(form.values).safeParse(form.values).data ??
+    getSchema(form.values).safeParse({ ...form.values, changeKept: '' }).data;
+  const { change = 0, changeKept = 0, payments = null } = tender ? computeTender(tender, totals.total) : {};
+  const credit = sumPayments(payments ?? [], 'account');
+
+  const clearAccountValues = useEffectEvent(() => void form.setValues(omitAccountValues(form.values)));
+  useEffect(() => clearAccountValues(), [cart.customerId]);
 
   return (
     <FormikProvider value={form}>
@@ -93,6 +99,17 @@ function CheckoutForm({
                 })}
               />
             )}
+            {credit > 0 && customer && exceedsCreditLimit(customer, credit) && (
+              <Notice
+                hue="yellow"
+                icon="alert"
+                text={t('credit.limitWarning', {
+                  name: customer.name,
+                  debt: formatMoney(customer.debt + credit),
+                  limit: formatMoney(customer.creditLimit ?? 0),
+                })}
+              />
+            )}
             <Column>
               <ValueRow
                 label={t('till.amountDue')}
@@ -100,10 +117,17 @@ function CheckoutForm({
                 variant="display"
                 color="amountDue"
               />
+              {credit > 0 && (
+                <ValueRow
+                  label={t('sales.paymentMethods.account')}
+                  value={formatMoney(credit)}
+                  variant="heading"
+                />
+              )}
               {change > 0 && (
                 <ValueRow
                   label={t('till.changeDue')}
-                  value={formatMoney(change)}
+                  value={formatMoney(change - changeKept)}
                   variant="display"
                   color="green"
                 />
@@ -121,7 +145,11 @@ function CheckoutForm({
           </>
         }
       >
-        <PaymentCard total={totals.total} />
+        <PaymentCard
+          total={totals.total}
+          change={change}
+          customer={hasCustomer ? { debt: customer?.debt ?? 0 } : null}
+        />
         <CheckoutOptions cart={cart} />
         <Card>
           {listTotalRows(buildSaleTerms(cart, store), totals, localizer).map(({ label, value }) => (
@@ -154,9 +182,9 @@ export function CheckoutScreen(): ReactNode {
     );
   }
 
-  const saveSale = async (payment: Payment): Promise<void> => {
+  const saveSale = async (tender: Tender): Promise<void> => {
     hideMessage();
-    await confirmSale(context, draft, payment);
+    await confirmSale(context, draft, tender);
     setConfirmedDraft(draft);
     setDraft(null);
     router.replace(`/sales/${draft.saleId}/receipt?isNew=true`);

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FieldPair } from '@/components/forms/form-layout';
@@ -9,65 +8,120 @@ import { RemainingStock } from '@/components/products/stock-level';
 import { Button } from '@/components/ui/button';
 import { ChoiceChips } from '@/components/ui/chips';
 import { ValueRow } from '@/components/ui/value-row';
-import { removeLine, updateLine } from '@/domain/cart';
-import type { SaleLine } from '@/domain/records/sale';
-import { computeLineGross, computeLineNet } from '@/domain/sale-totals';
+import {
+  applyLineAmount,
+  findLine,
+  removeLine,
+  sumProductQuantity,
+  updateLine,
+  type CartLine,
+} from '@/domain/cart';
+import { computeLineGross, computeLineNet, hasValidQuantity } from '@/domain/sale-totals';
 import { moneySchema, positiveQuantitySchema } from '@/domain/schemas';
-import { useCartEditor, useCartLine } from '@/hooks/use-cart';
+import { useCartEditor, useCartSelection } from '@/hooks/use-cart';
 import { useForm } from '@/hooks/use-form';
-import { useFormatter, useNumberCodecs } from '@/hooks/use-formatter';
+import { useLocalizer, useNumberCodecs } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
+import { getLineName } from '@/lib/pack-names';
 import { findProduct } from '@/services/products/product-queries';
 
 const QUICK_QUANTITIES = [250, 500, 1500, 5000, 10_000];
 
-function LineForm({ line, onClose }: { line: SaleLine; onClose: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useFormatter();
-  const codecs = useNumberCodecs();
-  const { editCart } = useCartEditor();
-  const product = useStoreQuery(findProduct, line.productId).data;
+function LineForm({ line, onClose }: { line: CartLine; onClose: () => void }): ReactNode {
+  const { t, formatMoney, formatQuantity } = useLocalizer();
+  const { money, quantity } = useNumberCodecs();
+  const { getCart, editCart } = useCartEditor();
+  const product = useStoreQuery(findProduct, line.productId ?? '').data;
+  const listPrice = line.productId === null ? undefined : (line.listPrice ?? line.unitPrice);
 
-  const schema = z
-    .object({
-      qty: codecs.quantity.parseWith(positiveQuantitySchema),
-      lineDiscount: codecs.money.parseWith(moneySchema.nullable()),
-    })
-    .transform(({ qty, lineDiscount }) => ({ ...line, qty, lineDiscount: lineDiscount ?? 0 }))
-    .refine((edited) => edited.lineDiscount <= computeLineGross(edited), {
-      path: ['lineDiscount'],
-      error: t('till.lineDiscountTooLarge'),
-    });
+  const getSchema = (values: { amount: string }): z.ZodType<CartLine> =>
+    z
+      .object({
+        qty:
+          values.amount.trim() === ''
+            ? quantity.parseWith(positiveQuantitySchema)
+            : z.string().transform(() => 0),
+        amount: money.parseWith(moneySchema.positive().nullable()),
+        unitPrice: money.parseWith(moneySchema),
+        lineDiscount: money.parseWith(moneySchema.nullable()),
+      })
+      .transform(({ qty, amount, unitPrice, lineDiscount }) =>
+        applyLineAmount({
+          ...line,
+          qty,
+          unitPrice,
+          amount: amount ?? undefined,
+          listPrice: unitPrice === listPrice ? undefined : listPrice,
+          lineDiscount: lineDiscount ?? 0,
+        }),
+      )
+      .refine(hasValidQuantity, {
+        path: [values.amount ? 'amount' : 'qty'],
+        error: t('till.quantityOutOfRange'),
+      })
+      .refine((edited) => edited.lineDiscount <= computeLineGross(edited), {
+        path: ['lineDiscount'],
+        error: t('till.lineDiscountTooLarge'),
+      });
   const form = useForm({
     initialValues: {
-      qty: codecs.quantity.formatValue(line.qty),
-      lineDiscount: codecs.money.formatValue(line.lineDiscount || null),
+      qty: line.amount === undefined ? quantity.formatValue(line.qty) : '',
+      amount: money.formatValue(line.amount ?? null),
+      unitPrice: money.formatValue(line.unitPrice),
+      lineDiscount: money.formatValue(line.lineDiscount || null),
     },
-    schema,
+    schema: getSchema,
     onSubmit(edited) {
       onClose();
-      editCart((cart) => updateLine(cart, line.productId, edited));
+      editCart((cart) => updateLine(cart, line.key, edited));
     },
   });
-  const preview = schema.safeParse(form.values).data ?? line;
-  const quickOptions = QUICK_QUANTITIES.map(codecs.quantity.formatValue).map((value) => ({
-    value,
-    label: value,
-  }));
+  const preview = getSchema(form.values).safeParse(form.values).data ?? line;
+  const quickOptions = QUICK_QUANTITIES.map(quantity.formatValue).map((value) => ({ value, label: value }));
+  const setQuantity = (qty: string): void =>
+    void form.setValues((values) => ({ ...values, qty, amount: '' }));
+  const setAmount = (amount: string): void =>
+    void form.setValues((values) => ({ ...values, amount, qty: '' }));
 
   function removeFromCart(): void {
     onClose();
-    editCart((cart) => removeLine(cart, line.productId));
+    editCart((cart) => removeLine(cart, line.key));
   }
 
   return (
-    <FormSheet title={line.nameSnapshot} form={form} submitLabel={t('common.apply')} onClose={onClose}>
+    <FormSheet title={getLineName(line)} form={form} submitLabel={t('common.apply')} onClose={onClose}>
       <FieldPair>
         <NumberField
           name="qty"
           label={t('common.quantity')}
-          suffix={product?.unit}
+          suffix={line.pack?.name ?? product?.unit}
+          placeholder={quantity.formatValue(preview.qty)}
           autoFocus
+          onChangeText={setQuantity}
+          onSubmitEditing={form.submit}
+        />
+        <MoneyField
+          name="amount"
+          label={t('till.forAmount')}
+          onChangeText={setAmount}
+          onSubmitEditing={form.submit}
+        />
+      </FieldPair>
+      <ChoiceChips
+        label={t('till.quickQuantities')}
+        options={quickOptions}
+        value={form.values.qty}
+        onChange={setQuantity}
+      />
+      <FieldPair>
+        <MoneyField
+          name="unitPrice"
+          label={t('till.unitPrice')}
+          hint={
+            preview.listPrice === undefined
+              ? undefined
+              : t('till.usualPrice', { price: formatMoney(preview.listPrice) })
+          }
           onSubmitEditing={form.submit}
         />
         <MoneyField
@@ -77,19 +131,18 @@ function LineForm({ line, onClose }: { line: SaleLine; onClose: () => void }): R
           onSubmitEditing={form.submit}
         />
       </FieldPair>
-      <ChoiceChips
-        label={t('till.quickQuantities')}
-        options={quickOptions}
-        value={form.values.qty}
-        onChange={(qty) => void form.setFieldValue('qty', qty)}
-      />
       <ValueRow
-        label={`${formatQuantity(preview.qty)} × ${formatMoney(line.unitPrice)}`}
+        label={`${formatQuantity(preview.qty)} × ${formatMoney(preview.unitPrice)}`}
         value={formatMoney(computeLineNet(preview))}
         variant="title"
         color="amountDue"
       />
-      {product && <RemainingStock product={product} reservedQty={preview.qty} />}
+      {product && (
+        <RemainingStock
+          product={product}
+          reservedQty={sumProductQuantity(updateLine(getCart(), line.key, preview), product.id)}
+        />
+      )}
       <Button
         variant="plain"
         isDestructive
@@ -101,7 +154,7 @@ function LineForm({ line, onClose }: { line: SaleLine; onClose: () => void }): R
   );
 }
 
-export function LineSheet({ productId, onClose }: { productId: string; onClose: () => void }): ReactNode {
-  const line = useCartLine(productId);
+export function LineSheet({ lineKey, onClose }: { lineKey: string; onClose: () => void }): ReactNode {
+  const line = useCartSelection((cart) => findLine(cart, lineKey));
   return line && <LineForm line={line} onClose={onClose} />;
 }

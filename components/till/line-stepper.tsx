@@ -1,26 +1,26 @@
 import type { ReactNode } from 'react';
 
 import { Stepper } from '@/components/ui/stepper';
-import { stepQuantity } from '@/domain/cart';
-import type { SaleLine } from '@/domain/records/sale';
+import { stepQuantity, type CartLine } from '@/domain/cart';
 import { useCartEditor } from '@/hooks/use-cart';
 import { useFormatter } from '@/hooks/use-formatter';
+import { getLineName } from '@/lib/pack-names';
 
 export function LineStepper({
   line,
   onEdit,
 }: {
-  line: SaleLine;
-  onEdit: (productId: string) => void;
+  line: CartLine;
+  onEdit: (lineKey: string) => void;
 }): ReactNode {
   const { formatQuantity } = useFormatter();
   const { editCart } = useCartEditor();
   return (
     <Stepper
-      itemName={line.nameSnapshot}
+      itemName={getLineName(line)}
       value={formatQuantity(line.qty)}
-      onStep={(unitCount) => editCart((cart) => stepQuantity(cart, line.productId, unitCount))}
-      onEdit={() => onEdit(line.productId)}
+      onStep={(unitCount) => editCart((cart) => stepQuantity(cart, line.key, unitCount))}
+      onEdit={() => onEdit(line.key)}
     />
   );
 }

@@ -5,20 +5,22 @@ import { StyleSheet } from 'react-native';
 
 import { CategoryChips } from '@/components/products/category-chips';
 import { ProductSearchBar } from '@/components/products/product-search-bar';
+import { ParkedCartsButton } from '@/components/till/parked-carts';
 import { ProductTile } from '@/components/till/product-tile';
 import { Column } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryView } from '@/components/ui/query-view';
 import { SPACING } from '@/constants/layout';
 import { addProduct } from '@/domain/cart';
-import { useCartConfirmedEffect, useCartEditor } from '@/hooks/use-cart';
+import { useCartEditor, useCartEndedEffect } from '@/hooks/use-cart';
 import { usePermission } from '@/hooks/use-permission';
 import { useProductScan } from '@/hooks/use-product-scan';
 import { usePagedQuery, useStoreSnapshot } from '@/hooks/use-store-query';
+import { appendPackName } from '@/lib/pack-names';
 import { showMessage } from '@/providers/messages';
 import { listBestSellerIds, listTillProducts, type TillSearch } from '@/services/sales/till-products';
 
-type ProductGridProps = { columnCount: number; onEditLine: (productId: string) => void };
+type ProductGridProps = { columnCount: number; onEditLine: (lineKey: string) => void };
 
 function ProductTiles({
   tillSearch,
@@ -53,17 +55,18 @@ export function ProductGrid(props: ProductGridProps): ReactNode {
   // A snapshot, so that tiles do not change position while the till is open.
   const bestSellersQuery = useStoreSnapshot(listBestSellerIds);
   const handleScan = useProductScan(
-    (product) => {
-      showMessage({ text: t('till.added', { name: product.name }) });
-      editCart((cart) => addProduct(cart, product));
+    (product, pack) => {
+      showMessage({ text: t('till.added', { name: appendPackName(product.name, pack) }) });
+      editCart((cart) => addProduct(cart, product, pack));
     },
     (barcode) => ({ pathname: '/products/create', params: { barcode, addTo: 'cart' } }),
   );
-  useCartConfirmedEffect(() => setSearch(''));
+  useCartEndedEffect(() => setSearch(''));
 
   return (
     <Column isFlexible>
       <Column gap="xs" style={styles.filters}>
+        <ParkedCartsButton />
         <ProductSearchBar value={search} onChange={setSearch} onScan={handleScan} />
         {search === '' && <CategoryChips value={category} onChange={setCategory} />}
       </Column>

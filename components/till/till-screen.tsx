@@ -6,12 +6,13 @@ import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CartBar } from '@/components/till/cart-bar';
 import { CartLines } from '@/components/till/cart-lines';
 import { CartSheet, ClearCartButton } from '@/components/till/cart-sheet';
+import { FreeAmountButton } from '@/components/till/free-amount-button';
 import { LineSheet } from '@/components/till/line-sheet';
+import { ParkCartButton } from '@/components/till/parked-carts';
 import { ProductGrid } from '@/components/till/product-grid';
 import { IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
-import { Text } from '@/components/ui/text';
 import { SPACING, WIDE_LAYOUT_WIDTH } from '@/constants/layout';
 import { useCartPriceRefresh } from '@/hooks/use-cart';
 import { usePermission } from '@/hooks/use-permission';
@@ -26,7 +27,7 @@ export function TillScreen(): ReactNode {
   const { width } = useWindowDimensions();
   const canCreateProduct = usePermission('manage_products');
   const [isCartOpen, setIsCartOpen] = useState(false);
-  const [editedProductId, setEditedProductId] = useState<string | null>(null);
+  const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
   const isWide = width >= WIDE_LAYOUT_WIDTH;
   const columnCount = Math.max(2, Math.floor((isWide ? width - CART_PANEL_WIDTH : width) / TILE_WIDTH));
   useCartPriceRefresh();
@@ -42,37 +43,39 @@ export function TillScreen(): ReactNode {
     <Screen
       title={t('till.title')}
       titleAction={
-        canCreateProduct && (
-          <IconButton
-            icon="package-variant-plus"
-            label={t('products.new')}
-            onPress={() => router.push('/products/create?addTo=cart')}
-          />
-        )
+        <Row gap="xs">
+          <FreeAmountButton />
+          {canCreateProduct && (
+            <IconButton
+              icon="package-variant-plus"
+              label={t('products.new')}
+              onPress={() => router.push('/products/create?addTo=cart')}
+            />
+          )}
+        </Row>
       }
       isFullWidth
       footer={!isWide && cartBar}
     >
       <View style={styles.panes}>
-        <ProductGrid columnCount={columnCount} onEditLine={setEditedProductId} />
+        <ProductGrid columnCount={columnCount} onEditLine={setEditedLineKey} />
         {isWide && (
           <View style={[styles.cartPanel, { backgroundColor: palette.card, borderColor: palette.outline }]}>
             <Row style={styles.panelSection}>
-              <Text variant="heading">{t('till.cart')}</Text>
               <ClearCartButton />
+              <ParkCartButton />
             </Row>
-            <CartLines onEditLine={setEditedProductId} />
+            <CartLines onEditLine={setEditedLineKey} />
             <View style={styles.panelSection}>{cartBar}</View>
           </View>
         )}
       </View>
-      {editedProductId !== null && (
-        <LineSheet productId={editedProductId} onClose={() => setEditedProductId(null)} />
-      )}
-      {editedProductId === null && isCartOpen && (
+      {editedLineKey !== null && <LineSheet lineKey={editedLineKey} onClose={() => setEditedLineKey(null)} />}
+      {editedLineKey === null && isCartOpen && (
         <CartSheet
+          canPark
           action={{ label: t('till.pay'), onPress: openCheckout }}
-          onEditLine={setEditedProductId}
+          onEditLine={setEditedLineKey}
           onClose={() => setIsCartOpen(false)}
         />
       )}

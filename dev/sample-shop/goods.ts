@@ -1,3 +1,5 @@
+import type { Pack } from '@/domain/packs';
+
 export type SampleGood = {
   name: string;
   category: string;
@@ -5,9 +7,16 @@ export type SampleGood = {
   salePrice: number;
   costPrice: number;
   vatExempt: boolean;
+  tracksStock: boolean;
+  packs: Pack[];
 };
 
 const VAT_EXEMPT_CATEGORIES = ['Céréales', 'Frais'];
+
+const PACKS_BY_NAME: Record<string, Pack[]> = {
+  'Riz brisé parfumé': [{ name: 'sac', size: 25_000, price: 11_750, priceCurrency: 'XOF', barcode: null }],
+  'Soda cola 33 cl': [{ name: 'carton', size: 24_000, price: 7500, priceCurrency: 'XOF', barcode: null }],
+};
 
 /** Name, category, unit, sale price and cost in XOF. The most often sold come first. */
 const ROWS: [string, string, string, number, number][] = [
@@ -80,4 +89,6 @@ export const SAMPLE_GOODS: SampleGood[] = ROWS.map(([name, category, unit, saleP
   salePrice,
   costPrice,
   vatExempt: VAT_EXEMPT_CATEGORIES.includes(category),
+  tracksStock: true,
+  packs: PACKS_BY_NAME[name] ?? [],
 }));

@@ -4,7 +4,7 @@ import { startLocalServer } from '@/dev/local-server';
 import { joinStore, signUpWithStore } from '@/dev/node/sign-in';
 import { openTemporaryDevice } from '@/dev/node/temporary-device';
 import { SAMPLE_OWNER, SAMPLE_STAFF } from '@/dev/sample-shop/accounts';
-import { createCatalogue, sellRandomCart } from '@/dev/sample-shop/trade';
+import { closeDay, createCatalogue, returnFirstLine, sellRandomCart } from '@/dev/sample-shop/trade';
 import { runWeeklyTasks } from '@/dev/sample-shop/weekly-tasks';
 import { createSeededRandom } from '@/dev/seeded-random';
 import { startInbox } from '@/dev/stand-ins/inbox';
@@ -12,6 +12,7 @@ import { COUNTRIES } from '@/domain/countries';
 import type { StoreSetup } from '@/domain/records/store';
 import { findUserByContact } from '@/server/auth/users';
 import { pushAndSignOut } from '@/services/account/sign-out';
+import { openShift } from '@/services/cash/cash-up';
 import type { StoreContext } from '@/services/context';
 import { voidSale } from '@/services/sales/void-sale';
 import { updateStore } from '@/services/store/store-settings';
@@ -36,15 +37,20 @@ async function recordTrade(
   const random = createSeededRandom(1);
   const catalogue = await createCatalogue(owner);
   for (let dayMs = firstDayMs; dayMs <= Date.now(); dayMs += DAY_MS) {
+    setTime(Math.min(dayMs + 6 * HOUR_MS, Date.now()));
+    await openShift(owner, 10_000);
     const closingMs = Math.min(dayMs + 21 * HOUR_MS, Date.now());
     for (let timeMs = dayMs + 7 * HOUR_MS; timeMs < closingMs; timeMs += random.drawInteger(5, 65) * 60_000) {
       setTime(timeMs);
       const shiftIndex = Math.floor((timeMs - dayMs - 7 * HOUR_MS) / (5 * HOUR_MS));
       const saleId = await sellRandomCart(staff[shiftIndex] ?? owner, catalogue, random);
-      if (random.drawBoolean(0.01))
+      if (random.drawBoolean(0.01)) {
         await voidSale(owner, { saleId, reason: 'Erreur de saisie', backdatedProductIds: [] });
+      } else if (timeMs === firstDayMs + 7 * HOUR_MS || random.drawBoolean(0.005))
+        await returnFirstLine(owner, saleId);
     }
     if ((dayMs - firstDayMs) % (7 * DAY_MS) === 5 * DAY_MS) await runWeeklyTasks(owner, catalogue, random);
+    await closeDay(owner, random);
     await syncOnce(owner);
   }
 }

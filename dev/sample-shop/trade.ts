@@ -1,13 +1,21 @@
 import { SAMPLE_GOODS } from '@/dev/sample-shop/goods';
 import type { SeededRandom } from '@/dev/seeded-random';
 import { addProduct, attachCustomer, EMPTY_CART, updateLine } from '@/domain/cart';
+import type { PaymentMeans } from '@/domain/payments';
 import { ONE_UNIT } from '@/domain/quantity';
+import { computeExpectedCash } from '@/domain/records/cash-up';
 import { generateId } from '@/lib/random';
+import { closeShift } from '@/services/cash/cash-up';
 import type { StoreContext } from '@/services/context';
+import { takeRepayment } from '@/services/credit/credit-commands';
+import { getCreditBook } from '@/services/credit/debtors';
 import { createCustomer } from '@/services/customers/customer-commands';
 import { createProduct } from '@/services/products/product-commands';
 import { createSupplier } from '@/services/purchasing/suppliers';
 import { confirmSale } from '@/services/sales/confirm-sale';
+import { returnGoods } from '@/services/sales/returns';
+import { findSale } from '@/services/sales/sale-queries';
+import { getDeviceState } from '@/services/sync/device-state';
 
 const CUSTOMER_NAMES = [
   'Fatou Sow',
@@ -20,7 +28,11 @@ const CUSTOMER_NAMES = [
   'Kofi Mensah',
 ];
 const SUPPLIER_NAMES = ['Grossiste Tilène', 'Ndiaye & Frères', 'Dépôt du Port'];
-const PAYMENT_METHOD_MIX = ['cash', 'cash', 'cash', 'cash', 'mobile_money'] as const;
+const MEANS_MIX: PaymentMeans[] = [
+  ...Array<PaymentMeans>(7).fill({ method: 'cash' }),
+  { method: 'mobile_money', wallet: 'Wave' },
+  { method: 'mobile_money', wallet: 'Orange Money' },
+];
 
 export type Catalogue = {
   products: ((typeof SAMPLE_GOODS)[number] & { id: string; fullStock: number })[];
@@ -67,11 +79,30 @@ export async function sellRandomCart(
   }
   if (random.drawBoolean(0.03)) cart = { ...cart, cartDiscountType: 'pct', cartDiscountValue: 10 };
 
+  const means: PaymentMeans =
+    cart.customerId !== null && random.drawBoolean(0.15) ? { method: 'account' } : random.drawItem(MEANS_MIX);
   const saleId = generateId(context);
-  await confirmSale(
-    context,
-    { saleId, currency: 'XOF', cart },
-    { paymentMethod: random.drawItem(PAYMENT_METHOD_MIX), tendered: null },
-  );
+  await confirmSale(context, { saleId, currency: 'XOF', cart }, { ...means, tendered: null });
   return saleId;
+}
+
+export async function returnFirstLine(context: StoreContext, saleId: string): Promise<void> {
+  const qty = (await findSale(context, saleId))?.lines[0]?.qty ?? 0;
+  await returnGoods(context, {
+    saleId,
+    lines: [{ lineIndex: 0, qty, isRestocked: true }],
+    means: null,
+    note: null,
+  });
+}
+
+/** Takes a repayment from the largest debtor, then counts the drawer, which is sometimes short. */
+export async function closeDay(context: StoreContext, random: SeededRandom): Promise<void> {
+  const [debtor] = (await getCreditBook(context)).debtors;
+  if (debtor) await takeRepayment(context, debtor, { method: 'cash', amount: Math.min(debtor.debt, 2000) });
+  const flows = (await getDeviceState(context.database)).shift?.flows ?? [];
+  await closeShift(context, {
+    counted: computeExpectedCash({ flows }) - random.drawItem([0, 0, 0, 100]),
+    note: null,
+  });
 }

@@ -1,18 +1,27 @@
 import type { z } from 'zod';
 
 import {
+  carryOverBalanceChange,
+  reverseAccountEntryChange,
+  takeRepaymentChange,
+} from '@/domain/records/account-entry';
+import { closeCashUpChange, putCashInChange, takeCashOutChange } from '@/domain/records/cash-up';
+import {
   archiveCustomerChange,
   createCustomerChange,
   deleteCustomerChange,
+  setCreditLimitChange,
   updateCustomerChange,
 } from '@/domain/records/customer';
 import { cancelDeliveryChange, receiveDeliveryChange } from '@/domain/records/delivery';
 import { createExpenseChange, deleteExpenseChange, updateExpenseChange } from '@/domain/records/expense';
 import { createProductChange, deleteProductChange, updateProductChange } from '@/domain/records/product';
 import { createProductCostChange } from '@/domain/records/product-cost';
+import { reviewRefundExcessChange } from '@/domain/records/refund-excess';
 import { createSaleChange } from '@/domain/records/sale';
+import { returnGoodsChange } from '@/domain/records/sale-return';
 import { voidSaleChange } from '@/domain/records/sale-void';
-import { decideSetAsideSaleChange } from '@/domain/records/set-aside-sale';
+import { decideSetAsideChange } from '@/domain/records/set-aside';
 import { createStockAdjustmentChange } from '@/domain/records/stock-adjustment';
 import { validateCountChange } from '@/domain/records/stock-count';
 import { updateStoreChange } from '@/domain/records/store';
@@ -52,7 +61,16 @@ export const CHANGE_DEFINITIONS = {
   update_role: updateRoleChange,
   assign_role: assignRoleChange,
   set_member_active: setMemberActiveChange,
-  decide_set_aside_sale: decideSetAsideSaleChange,
+  decide_set_aside: decideSetAsideChange,
+  return_goods: returnGoodsChange,
+  review_refund_excess: reviewRefundExcessChange,
+  take_repayment: takeRepaymentChange,
+  carry_over_balance: carryOverBalanceChange,
+  reverse_account_entry: reverseAccountEntryChange,
+  set_credit_limit: setCreditLimitChange,
+  put_cash_in: putCashInChange,
+  take_cash_out: takeCashOutChange,
+  close_cash_up: closeCashUpChange,
 };
 
 export type ChangeKind = keyof typeof CHANGE_DEFINITIONS;

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-import { codeSchema, nameSchema, noteSchema } from '@/domain/schemas';
+import type { Money } from '@/domain/money';
+import { createActivity } from '@/domain/records/activity';
+import { codeSchema, moneySchema, nameSchema, noteSchema } from '@/domain/schemas';
 import { defineCreate, defineUpdate, deletionFieldsSchema } from '@/domain/sync/change-definition';
 import type { EditableRecord, RecordDefinition } from '@/domain/sync/record';
 
@@ -13,8 +15,8 @@ export const customerFieldsSchema = z.strictObject({
 
 export type CustomerFields = z.infer<typeof customerFieldsSchema>;
 
-/** `points` and `totalSpent` are balances, not fields. */
-export type Customer = EditableRecord & CustomerFields & { archived: boolean };
+/** `points`, `totalSpent` and `debt` are balances, not fields. */
+export type Customer = EditableRecord & CustomerFields & { archived: boolean; creditLimit: Money | null };
 
 export const customerRecord: RecordDefinition<Customer> = { group: 'catalogue' };
 
@@ -22,7 +24,7 @@ export const createCustomerChange = defineCreate({
   recordType: 'customer',
   schema: customerFieldsSchema,
   permissions: ['manage_customers'],
-  buildFields: ({ change }) => ({ ...change.data, archived: false, fieldStamps: {} }),
+  buildFields: ({ change }) => ({ ...change.data, archived: false, creditLimit: null, fieldStamps: {} }),
 });
 
 export const updateCustomerChange = defineUpdate({
@@ -41,4 +43,16 @@ export const deleteCustomerChange = defineUpdate({
   recordType: 'customer',
   fieldsSchema: deletionFieldsSchema,
   permissions: ['void_sale'],
+});
+
+export const setCreditLimitChange = defineUpdate({
+  recordType: 'customer',
+  fieldsSchema: z.strictObject({ creditLimit: moneySchema.nullable() }),
+  permissions: ['void_sale'],
+  describeActivity: ({ id, name, creditLimit }, previous) =>
+    createActivity(
+      'credit_limit_changed',
+      { type: 'customer', id, summary: name },
+      { oldValue: previous.creditLimit, newValue: creditLimit },
+    ),
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
 import { multiplyByRatio, sumValues, type Money } from '@/domain/money';
+import { getBaseQuantity, packUnitSchema } from '@/domain/packs';
 import { ONE_UNIT } from '@/domain/quantity';
 import { createActivity } from '@/domain/records/activity';
 import { createPartLinesSchema, isFirstPart } from '@/domain/records/document-part';
@@ -24,6 +25,8 @@ const deliveryLineSchema = z.strictObject({
   productId: idSchema,
   qty: positiveQuantitySchema,
   unitCost: moneySchema,
+  /** If present, `qty` and `unitCost` refer to this pack. */
+  pack: packUnitSchema.optional(),
 });
 
 export type DeliveryLine = z.infer<typeof deliveryLineSchema>;
@@ -32,8 +35,10 @@ export function computeLineCost(line: Pick<DeliveryLine, 'qty' | 'unitCost'>): M
   return multiplyByRatio(line.unitCost, line.qty, ONE_UNIT);
 }
 
-export function isLineCostInRange(line: Pick<DeliveryLine, 'qty' | 'unitCost'>): boolean {
-  return computeLineCost(line) <= LIMITS.amount;
+export function isLineInRange(line: Omit<DeliveryLine, 'productId'>): boolean {
+  return (
+    computeLineCost(line) <= LIMITS.amount && positiveQuantitySchema.safeParse(getBaseQuantity(line)).success
+  );
 }
 
 const deliveryDataSchema = z.strictObject({
@@ -42,7 +47,7 @@ const deliveryDataSchema = z.strictObject({
   receivedAt: timestampSchema,
   currency: currencySchema,
   lines: createPartLinesSchema(
-    deliveryLineSchema.refine(isLineCostInRange, 'Expected qty × unitCost within the amount limit'),
+    deliveryLineSchema.refine(isLineInRange, 'Expected the cost and the base quantity within their limits'),
   ),
 });
 
@@ -59,24 +64,24 @@ export type DeliveryCancellation = BaseRecord & {
 
 function deriveDeliveryEffects({ id: refId, receivedAt: at, currency, lines }: Delivery): Partial<Effects> {
   return {
-    movements: lines.map(({ productId, qty }) => ({
-      productId,
+    movements: lines.map((line) => ({
+      productId: line.productId,
       at,
       refId,
       reason: 'delivery',
-      delta: qty,
+      delta: getBaseQuantity(line),
       counted: null,
     })),
     // Free goods do not make the product's cost 0.
     costs: lines
       .filter((line) => line.unitCost > 0)
-      .map(({ productId, unitCost }) => ({
+      .map(({ productId, unitCost, pack }) => ({
         productId,
         at,
         refId,
         isReversal: false,
         amount: unitCost,
-        qty: ONE_UNIT,
+        qty: pack?.size ?? ONE_UNIT,
         currency,
       })),
   };

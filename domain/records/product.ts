@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { convertFaceValue } from '@/domain/money';
+import { packsSchema } from '@/domain/packs';
 import { createActivity, type ActivityAction, type ActivityDescription } from '@/domain/records/activity';
 import { codeSchema, currencySchema, moneySchema, nameSchema, wholeUnitCountSchema } from '@/domain/schemas';
 import { defineCreate, defineUpdate, deletionFieldsSchema } from '@/domain/sync/change-definition';
@@ -17,6 +18,9 @@ export const productFieldsSchema = z.strictObject({
   priceCurrency: currencySchema,
   lowStockThreshold: wholeUnitCountSchema.nullable(),
   vatExempt: z.boolean(),
+  /** False for airtime or a service. Its movements are still recorded, but no stock is shown or watched. */
+  tracksStock: z.boolean(),
+  packs: packsSchema,
   archived: z.boolean(),
 });
 
@@ -37,7 +41,10 @@ export function createProductActivity(
 
 export const createProductChange = defineCreate({
   recordType: 'product',
-  schema: productFieldsSchema,
+  schema: productFieldsSchema.extend({
+    tracksStock: z.boolean().default(true),
+    packs: packsSchema.default([]),
+  }),
   permissions: ['manage_products'],
   buildFields: ({ change }) => ({ ...change.data, fieldStamps: {} }),
   describeActivity: (product) =>

@@ -1,6 +1,14 @@
 import type { BaseRecord } from '@/domain/sync/record';
 
-const LABEL_FIELDS = ['name', 'number', 'supplierName', 'category', 'reason', 'note'] as const;
+const LABEL_FIELDS = [
+  'name',
+  'number',
+  'supplierName',
+  'customerName',
+  'category',
+  'reason',
+  'note',
+] as const;
 
 type LabelledRecord = BaseRecord & Partial<Record<(typeof LABEL_FIELDS)[number], string | null>>;
 

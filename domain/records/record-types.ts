@@ -1,36 +1,45 @@
+import {
+  accountEntryRecord,
+  accountReversalRecord,
+  type AccountEntry,
+  type AccountReversal,
+} from '@/domain/records/account-entry';
 import { activityRecord, type ActivityEntry } from '@/domain/records/activity';
+import { cashEntryRecord, cashUpRecord, type CashEntry, type CashUp } from '@/domain/records/cash-up';
 import { customerRecord, type Customer } from '@/domain/records/customer';
 import {
+  deliveryCancellationRecord,
   deliveryRecord,
   type Delivery,
-  deliveryCancellationRecord,
   type DeliveryCancellation,
 } from '@/domain/records/delivery';
 import { expenseRecord, type Expense } from '@/domain/records/expense';
 import {
-  movementMirrorRecord,
-  type MovementMirror,
   costMirrorRecord,
+  movementMirrorRecord,
   type CostMirror,
+  type MovementMirror,
 } from '@/domain/records/mirrors';
 import { productRecord, type Product } from '@/domain/records/product';
 import { productCostRecord, type ProductCost } from '@/domain/records/product-cost';
+import { refundExcessRecord, type RefundExcess } from '@/domain/records/refund-excess';
 import { saleRecord, type Sale } from '@/domain/records/sale';
+import { saleReturnRecord, type SaleReturn } from '@/domain/records/sale-return';
 import { saleVoidRecord, type SaleVoid } from '@/domain/records/sale-void';
-import { setAsideSaleRecord, type SetAsideSale } from '@/domain/records/set-aside-sale';
+import { setAsideRecord, type SetAsideRecord } from '@/domain/records/set-aside';
 import { stockAdjustmentRecord, type StockAdjustment } from '@/domain/records/stock-adjustment';
 import { stockAlertRecord, type StockAlert } from '@/domain/records/stock-alert';
 import { stockCountRecord, type StockCount } from '@/domain/records/stock-count';
 import { storeRecord, type Store } from '@/domain/records/store';
 import { supplierRecord, type Supplier } from '@/domain/records/supplier';
 import {
-  memberContactRecord,
-  type MemberContact,
   invitationRecord,
-  type Invitation,
+  memberContactRecord,
   memberRecord,
   roleRecord,
+  type Invitation,
   type Member,
+  type MemberContact,
   type Role,
 } from '@/domain/records/team';
 import { tillRecord, type Till } from '@/domain/records/till';
@@ -47,7 +56,7 @@ export type RecordMap = {
   customer: Customer;
   sale: Sale;
   saleVoid: SaleVoid;
-  setAsideSale: SetAsideSale;
+  setAside: SetAsideRecord;
   supplier: Supplier;
   delivery: Delivery;
   deliveryCancellation: DeliveryCancellation;
@@ -59,6 +68,12 @@ export type RecordMap = {
   till: Till;
   memberContact: MemberContact;
   invitation: Invitation;
+  saleReturn: SaleReturn;
+  refundExcess: RefundExcess;
+  accountEntry: AccountEntry;
+  accountReversal: AccountReversal;
+  cashEntry: CashEntry;
+  cashUp: CashUp;
   activity: ActivityEntry;
 };
 
@@ -78,7 +93,7 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
   customer: customerRecord,
   sale: saleRecord,
   saleVoid: saleVoidRecord,
-  setAsideSale: setAsideSaleRecord,
+  setAside: setAsideRecord,
   supplier: supplierRecord,
   delivery: deliveryRecord,
   deliveryCancellation: deliveryCancellationRecord,
@@ -90,6 +105,12 @@ export const RECORD_DEFINITIONS: { [Type in RecordType]: RecordDefinition<Record
   till: tillRecord,
   memberContact: memberContactRecord,
   invitation: invitationRecord,
+  saleReturn: saleReturnRecord,
+  refundExcess: refundExcessRecord,
+  accountEntry: accountEntryRecord,
+  accountReversal: accountReversalRecord,
+  cashEntry: cashEntryRecord,
+  cashUp: cashUpRecord,
   activity: activityRecord,
 };
 

@@ -1,72 +1,129 @@
-import { sumValues } from '@/domain/money';
-import type { Sale } from '@/domain/records/sale';
-import { allocateToLines, computeLineGross } from '@/domain/sale-totals';
+import { sumValues, type Money } from '@/domain/money';
+import { getBaseQuantity } from '@/domain/packs';
+import { getChannel, listSalePayments } from '@/domain/payments';
+import { derivePaymentEffects } from '@/domain/records/payment-effects';
+import type { Sale, SaleLine } from '@/domain/records/sale';
+import { allocateToLines, computeListValue } from '@/domain/sale-totals';
 import type { LedgerEntry } from '@/domain/sync/balances';
 import {
-  sumQuantitiesByProduct,
+  combineEffects,
+  NO_PRODUCT_ID,
   type DailyTotal,
   type Effects,
   type ProductTotal,
+  type StockMovement,
 } from '@/domain/sync/effects';
+import type { BusinessDay, Timestamp } from '@/domain/time';
 
-function listCustomerEntries(sale: Sale): LedgerEntry[] {
-  if (sale.customerId === null) return [];
-  const entry = { subjectId: sale.customerId, at: sale.createdAt, counted: null };
-  return [
-    { ...entry, ledger: 'points', delta: sale.pointsEarned - sale.pointsRedeemed },
-    { ...entry, ledger: 'spent', delta: sale.total },
-  ];
-}
+type LineFigures = Pick<ProductTotal, 'lineCount' | 'qty' | 'revenue' | 'vat'> & { line: SaleLine };
 
-function listDailyTotals(sale: Sale, productTotals: ProductTotal[]): DailyTotal[] {
-  const { businessDay, createdBy } = sale;
-  const lineAndCartDiscounts = sumValues(sale.lines.map(computeLineGross)) - sale.total;
-  const exemptRevenue = sumValues(
-    productTotals.map((total, index) => (sale.lines[index]?.vatExempt ? total.revenue : 0)),
-  );
-  return [
-    { businessDay, metric: 'sale_count', dimension: createdBy, amount: 1 },
-    { businessDay, metric: 'revenue', dimension: createdBy, amount: sale.total },
-    { businessDay, metric: 'discount', dimension: createdBy, amount: lineAndCartDiscounts },
-    { businessDay, metric: 'vat', dimension: String(sale.vatRatePct), amount: sale.vatTotal },
-    {
-      businessDay,
-      metric: 'taxed_revenue',
-      dimension: String(sale.vatRatePct),
-      amount: sale.total - exemptRevenue,
-    },
-    { businessDay, metric: 'taxed_revenue', dimension: '0', amount: exemptRevenue },
-    { businessDay, metric: 'payment', dimension: sale.paymentMethod, amount: sale.total },
-  ];
-}
-
-function listProductTotals(sale: Sale): ProductTotal[] {
-  const { lineTotals, lineVats } = allocateToLines(sale.lines, sale.discountTotal, sale.vatRatePct);
-  return sale.lines.map((line, index) => ({
-    businessDay: sale.businessDay,
-    productId: line.productId,
-    at: sale.createdAt,
-    currency: sale.currency,
-    lineCount: 1,
-    qty: line.qty,
-    revenue: lineTotals[index] ?? 0,
-    vat: lineVats[index] ?? 0,
+/** One movement a product, of `sign` × the lines' quantity. */
+export function listLineMovements(
+  lines: SaleLine[],
+  sign: 1 | -1,
+  source: Pick<StockMovement, 'at' | 'refId' | 'reason'>,
+): StockMovement[] {
+  const quantities = new Map<string, number>();
+  for (const line of lines) {
+    if (line.productId !== null && line.qty > 0)
+      quantities.set(line.productId, (quantities.get(line.productId) ?? 0) + getBaseQuantity(line));
+  }
+  return [...quantities].map(([productId, qty]) => ({
+    ...source,
+    productId,
+    delta: sign * qty,
+    counted: null,
   }));
 }
 
-export function deriveSaleEffects(sale: Sale): Partial<Effects> {
-  const productTotals = listProductTotals(sale);
+export function listLoyaltyEntries(
+  customerId: string | null,
+  at: Timestamp,
+  deltas: { points: number; spent: Money },
+): LedgerEntry[] {
+  if (customerId === null) return [];
+  return (['points', 'spent'] as const).map((ledger) => ({
+    ledger,
+    subjectId: customerId,
+    at,
+    delta: deltas[ledger],
+    counted: null,
+  }));
+}
+
+/** Revenue and VAT of lines of `sale` on `businessDay`. They are negative for a return. */
+export function deriveRevenueEffects(
+  sale: Sale,
+  businessDay: BusinessDay,
+  figures: LineFigures[],
+): Partial<Effects> {
+  const revenue = sumValues(figures.map((figure) => figure.revenue));
+  const exemptRevenue = sumValues(figures.map((figure) => (figure.line.vatExempt ? figure.revenue : 0)));
+  const rate = String(sale.vatRatePct);
   return {
-    movements: sumQuantitiesByProduct(sale.lines).map(([productId, qty]) => ({
-      productId,
+    dailyTotals: [
+      { businessDay, metric: 'revenue', dimension: sale.createdBy, amount: revenue },
+      { businessDay, metric: 'vat', dimension: rate, amount: sumValues(figures.map((figure) => figure.vat)) },
+      { businessDay, metric: 'taxed_revenue', dimension: rate, amount: revenue - exemptRevenue },
+      { businessDay, metric: 'taxed_revenue', dimension: '0', amount: exemptRevenue },
+    ],
+    productTotals: figures.map(({ line, lineCount, qty, revenue: lineRevenue, vat }) => ({
+      businessDay,
+      productId: line.productId ?? NO_PRODUCT_ID,
       at: sale.createdAt,
-      refId: sale.id,
-      reason: 'sale',
-      delta: -qty,
-      counted: null,
+      currency: sale.currency,
+      lineCount,
+      qty,
+      revenue: lineRevenue,
+      vat,
     })),
-    customerEntries: listCustomerEntries(sale),
-    dailyTotals: listDailyTotals(sale, productTotals),
-    productTotals,
   };
+}
+
+/** The totals that a void takes back. */
+export function deriveSaleFigures(sale: Sale): Effects {
+  const { businessDay, createdBy } = sale;
+  const { lineTotals, lineVats } = allocateToLines(sale.lines, sale.discountTotal, sale.vatRatePct);
+  const figures = sale.lines.map((line, index) => ({
+    line,
+    lineCount: 1,
+    qty: getBaseQuantity(line),
+    revenue: lineTotals[index] ?? 0,
+    vat: lineVats[index] ?? 0,
+  }));
+  const dailyTotals: DailyTotal[] = [
+    { businessDay, metric: 'sale_count', dimension: createdBy, amount: 1 },
+    {
+      businessDay,
+      metric: 'discount',
+      dimension: createdBy,
+      amount: sumValues(sale.lines.map(computeListValue)) - sale.total,
+    },
+    ...listSalePayments(sale).map((payment): DailyTotal => ({
+      businessDay,
+      metric: 'payment',
+      dimension: getChannel(payment),
+      amount: payment.amount,
+    })),
+  ];
+  return combineEffects([deriveRevenueEffects(sale, businessDay, figures), { dailyTotals }]);
+}
+
+export function deriveSaleEffects(sale: Sale): Effects {
+  const { id: refId, createdAt: at, changeKept } = sale;
+  return combineEffects([
+    deriveSaleFigures(sale),
+    derivePaymentEffects('sale', sale, [
+      ...listSalePayments(sale),
+      { method: 'cash', amount: changeKept },
+      { method: 'account', amount: -changeKept },
+    ]),
+    {
+      movements: listLineMovements(sale.lines, -1, { at, refId, reason: 'sale' }),
+      customerEntries: listLoyaltyEntries(sale.customerId, at, {
+        points: sale.pointsEarned - sale.pointsRedeemed,
+        spent: sale.total,
+      }),
+    },
+  ]);
 }

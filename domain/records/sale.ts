@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { LIMITS } from '@/domain/limits';
 import { loyaltyRulesSchema } from '@/domain/loyalty';
+import { packUnitSchema } from '@/domain/packs';
+import { PAYMENT_METHODS, paymentsSchema } from '@/domain/payments';
 import { deriveSaleEffects } from '@/domain/records/sale-effects';
 import { computeSaleTotals, findTermsProblem } from '@/domain/sale-totals';
 import {
@@ -16,19 +18,23 @@ import {
 } from '@/domain/schemas';
 import { defineCreate } from '@/domain/sync/change-definition';
 import type { BaseRecord, RecordDefinition } from '@/domain/sync/record';
+import { isTenderValid } from '@/domain/tender';
 import { getBusinessDay } from '@/domain/time';
 
-export const PAYMENT_METHODS = ['cash', 'mobile_money', 'card'] as const;
-
-export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
-
 const saleLineSchema = z.strictObject({
-  productId: idSchema,
+  /** Null on a free-amount line. */
+  productId: idSchema.nullable(),
   nameSnapshot: nameSchema,
   unitPrice: moneySchema,
   qty: positiveQuantitySchema,
   lineDiscount: moneySchema,
   vatExempt: z.boolean(),
+  /** If present, `qty` and `unitPrice` refer to this pack. */
+  pack: packUnitSchema.optional(),
+  /** The catalogue's price, if another `unitPrice` was agreed. */
+  listPrice: moneySchema.optional(),
+  /** The exact value that the customer asked for. `qty` is then derived from it. */
+  amount: moneySchema.optional(),
 });
 
 const saleFieldsSchema = z.strictObject({
@@ -45,9 +51,15 @@ const saleFieldsSchema = z.strictObject({
   vatTotal: moneySchema,
   total: moneySchema,
   vatRatePct: vatRateSchema,
+  /** The method that brought the most money. */
   paymentMethod: z.enum(PAYMENT_METHODS),
+  /** Null if `paymentMethod` says it all. Read it through `listSalePayments`. */
+  payments: paymentsSchema.nullable().default(null),
+  /** All the money handed over, by any method. */
   tendered: moneySchema,
   change: moneySchema,
+  /** The part of `change` that was left on the customer's account. */
+  changeKept: moneySchema.default(0),
   loyaltyEarnPer: loyaltyRulesSchema.shape.loyaltyEarnPer,
   loyaltyPointValue: loyaltyRulesSchema.shape.loyaltyPointValue,
   pointsEarned: z.int().min(0).max(LIMITS.amount),
@@ -72,11 +84,7 @@ export function hasConsistentTotals(sale: SaleFields): boolean {
     'pointsEarned',
     'pointsRedeemed',
   ] as const;
-  return (
-    amountNames.every((name) => sale[name] === totals[name]) &&
-    sale.change === sale.tendered - sale.total &&
-    (sale.paymentMethod === 'cash' || sale.change === 0)
-  );
+  return amountNames.every((name) => sale[name] === totals[name]) && isTenderValid(sale);
 }
 
 export const saleRecord: RecordDefinition<Sale> = { group: 'history', deriveEffects: deriveSaleEffects };

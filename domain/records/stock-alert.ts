@@ -24,8 +24,8 @@ export const alertPushSchema = z.object({
 
 export type AlertPush = z.infer<typeof alertPushSchema>;
 
-export function canRaiseAlert(product: Pick<Product, 'archived' | 'deleted'>): boolean {
-  return !product.archived && !product.deleted;
+export function canRaiseAlert(product: Pick<Product, 'archived' | 'deleted' | 'tracksStock'>): boolean {
+  return product.tracksStock && !product.archived && !product.deleted;
 }
 
 /** An alert fires when stock ends at or below `threshold`, unless one has fired since it was last above. */

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { COUNTRY_CODES } from '@/domain/countries';
 import type { CurrencyCode } from '@/domain/currencies';
+import { LIMITS } from '@/domain/limits';
 import { loyaltyRulesSchema } from '@/domain/loyalty';
 import { createActivity } from '@/domain/records/activity';
 import type { RecordType } from '@/domain/records/record-types';
@@ -35,6 +36,7 @@ export const storeFieldsSchema = storeSetupSchema.extend({
   address: noteSchema.nullable(),
   taxNumber: codeSchema.nullable(),
   receiptFooter: noteSchema.nullable(),
+  wallets: z.array(codeSchema).max(LIMITS.walletCount),
 });
 
 export type StoreSetup = z.infer<typeof storeSetupSchema>;
@@ -44,7 +46,13 @@ export type Store = EditableRecord & StoreFields;
 export const DEFAULT_LOW_STOCK = 5;
 
 /** The store's currency is fixed once it has a record of one of these types. */
-export const CURRENCY_FIXING_TYPES: RecordType[] = ['sale', 'delivery', 'expense'];
+export const CURRENCY_FIXING_TYPES: RecordType[] = [
+  'sale',
+  'delivery',
+  'expense',
+  'accountEntry',
+  'cashEntry',
+];
 
 export function assertStoreCurrency(currency: CurrencyCode, store: Store): void {
   if (currency !== store.currency) {

@@ -3,7 +3,7 @@ import { sumValues } from '@/domain/money';
 import type { Timestamp } from '@/domain/time';
 
 /** The subject of `stock` is a product. The subject of the others is a customer. */
-export const LEDGERS = ['stock', 'points', 'spent'] as const;
+export const LEDGERS = ['stock', 'points', 'spent', 'debt'] as const;
 
 export type Ledger = (typeof LEDGERS)[number];
 

@@ -1,7 +1,15 @@
 import { hasAnyPermission, type Permission } from '@/domain/permissions';
 
 /** In pull order. `catalogue` holds all that a device needs to sell. */
-export const RECORD_GROUPS = ['catalogue', 'costs', 'purchasing', 'expenses', 'history', 'team'] as const;
+export const RECORD_GROUPS = [
+  'catalogue',
+  'costs',
+  'purchasing',
+  'expenses',
+  'cash',
+  'history',
+  'team',
+] as const;
 
 export type RecordGroup = (typeof RECORD_GROUPS)[number];
 
@@ -11,6 +19,7 @@ const READ_PERMISSIONS: Record<RecordGroup, Permission[] | 'every_member'> = {
   costs: ['manage_products', 'receive_delivery', 'view_reports'],
   purchasing: ['receive_delivery', 'view_reports'],
   expenses: ['manage_expenses', 'view_reports'],
+  cash: ['view_reports'],
   history: 'every_member',
   team: ['manage_team'],
 };

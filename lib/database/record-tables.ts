@@ -7,18 +7,27 @@ import { foldText } from '@/domain/text';
 import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { stockAlerts } from '@/lib/database/schema/alerts';
+import { cashEntries, cashUps } from '@/lib/database/schema/cash';
+import { accountEntries, accountReversals } from '@/lib/database/schema/credit';
 import { expenses } from '@/lib/database/schema/expenses';
 import {
-  suppliers,
+  costMirrors,
   deliveries,
   deliveryCancellations,
   movementMirrors,
-  costMirrors,
+  suppliers,
 } from '@/lib/database/schema/purchasing';
-import { customers, sales, saleVoids, setAsideSales } from '@/lib/database/schema/sales';
-import { stockCounts, productCosts, products, stockAdjustments } from '@/lib/database/schema/stock';
-import { tills, activityEntries, members, roles, stores } from '@/lib/database/schema/store';
-import { memberContacts, invitations } from '@/lib/database/schema/team';
+import {
+  customers,
+  refundExcesses,
+  saleReturns,
+  sales,
+  saleVoids,
+  setAsideRecords,
+} from '@/lib/database/schema/sales';
+import { productCosts, products, stockAdjustments, stockCounts } from '@/lib/database/schema/stock';
+import { activityEntries, members, roles, stores, tills } from '@/lib/database/schema/store';
+import { invitations, memberContacts } from '@/lib/database/schema/team';
 import { buildSearchText } from '@/lib/database/search';
 
 const DERIVED_COLUMNS = ['foldedName', 'searchText', 'receiptCounter'] as const;
@@ -34,9 +43,9 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   member: { table: members },
   product: {
     table: products,
-    deriveColumns: ({ name, sku, barcode }) => ({
+    deriveColumns: ({ name, sku, barcode, packs }) => ({
       foldedName: foldText(name),
-      searchText: buildSearchText([name, sku, barcode]),
+      searchText: buildSearchText([name, sku, barcode, ...packs.map((pack) => pack.barcode)]),
     }),
   },
   productCost: { table: productCosts },
@@ -50,7 +59,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
     deriveColumns: (sale) => ({ receiptCounter: parseReceiptNumber(sale.number).counter }),
   },
   saleVoid: { table: saleVoids },
-  setAsideSale: { table: setAsideSales },
+  setAside: { table: setAsideRecords },
   supplier: {
     table: suppliers,
     deriveColumns: ({ name, contact }) => ({ searchText: buildSearchText([name, contact]) }),
@@ -65,6 +74,12 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   till: { table: tills },
   memberContact: { table: memberContacts },
   invitation: { table: invitations },
+  saleReturn: { table: saleReturns },
+  refundExcess: { table: refundExcesses },
+  accountEntry: { table: accountEntries },
+  accountReversal: { table: accountReversals },
+  cashEntry: { table: cashEntries },
+  cashUp: { table: cashUps },
   activity: { table: activityEntries },
 };
 

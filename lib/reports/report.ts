@@ -67,3 +67,7 @@ export function formatTotals(
 ): string[] | null {
   return totals && [totalLabel, ...formatRow(totals, columns, formatter).slice(1)];
 }
+
+export function omitEmptyTables(tables: ReportTable[]): ReportTable[] {
+  return tables.filter((table) => table.rows.length > 0);
+}

@@ -6,8 +6,10 @@ export function createCustomerRules(writer: StoreWriter): RecordRules<'customer'
   return {
     resolveRecord: ({ record }) => archiveIfReferenced(writer, record),
     async finishPush() {
-      for (const customer of await restoreReferencedRecords(writer, 'customer', 'spent')) {
-        writer.saveRecord('customer', customer);
+      for (const ledger of ['points', 'debt'] as const) {
+        for (const customer of await restoreReferencedRecords(writer, 'customer', ledger)) {
+          writer.saveRecord('customer', customer);
+        }
       }
     },
   };

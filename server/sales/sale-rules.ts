@@ -1,13 +1,12 @@
 import { hasConsistentTotals, type SaleFields } from '@/domain/records/sale';
-import { prepareAcceptedSale } from '@/domain/records/set-aside-sale';
+import { prepareAcceptedRecord, summarizePaidRecord } from '@/domain/records/set-aside';
 import { assertStoreCurrency } from '@/domain/records/store';
-import { createBaseRecord } from '@/domain/sync/record';
 import { RefusalError } from '@/domain/sync/refusal';
 import type { DeviceAccess } from '@/server/stores/memberships';
 import type { RecordRules } from '@/server/sync/record-rules';
 import { loadRecord, type StoreWriter } from '@/server/sync/store-writer';
 
-export function createSaleRules(writer: StoreWriter, sender: DeviceAccess): RecordRules<'sale'> {
+export function createSaleRules(sender: DeviceAccess): RecordRules<'sale'> {
   return {
     resolveRecord({ change, record: sale, store }) {
       assertStoreCurrency(sale.currency, store);
@@ -18,24 +17,29 @@ export function createSaleRules(writer: StoreWriter, sender: DeviceAccess): Reco
       const isUnaltered = sale.createdAt === change.at && sale.businessDay === sentFields.businessDay;
       return { ...sale, originDeviceId: isUnaltered ? sender.deviceId : null };
     },
-    setAsideRecord(sale, reason) {
-      const base = createBaseRecord(sale.id, sale.storeId, sender.userId, writer.issueTimestamp());
-      return writer.saveRecord('setAsideSale', { ...base, sale, reason, decision: null, fieldStamps: {} });
-    },
   };
 }
 
-export function createSetAsideRules(writer: StoreWriter): RecordRules<'setAsideSale'> {
+export const ACCOUNT_ENTRY_RULES: RecordRules<'accountEntry'> = {
+  resolveRecord({ record, store }) {
+    assertStoreCurrency(record.currency, store);
+    return record;
+  },
+};
+
+export function createSetAsideRules(writer: StoreWriter): RecordRules<'setAside'> {
   return {
-    async resolveRecord({ record, previous, store }) {
-      // The first decision is final, because an accepted sale is booked and can then only be voided.
+    async resolveRecord({ record: setAside, previous, store }) {
+      // The first decision is final, because an accepted record is booked and can then only be reversed.
       if (previous?.decision) return previous;
-      if (record.decision !== 'accepted' || (await loadRecord(writer, { type: 'sale', id: record.id })))
-        return record;
-      const sale = prepareAcceptedSale(record.sale, store);
-      if (!sale) throw new RefusalError('totals_mismatch', `The lines of sale ${record.id} are out of range`);
-      writer.saveRecord('sale', sale);
-      return record;
+      const { type } = summarizePaidRecord(setAside.record);
+      if (setAside.decision !== 'accepted' || (await loadRecord(writer, { type, id: setAside.id })))
+        return setAside;
+      const record = prepareAcceptedRecord(setAside.record, store);
+      if (!record)
+        throw new RefusalError('totals_mismatch', `The lines of sale ${setAside.id} are out of range`);
+      writer.saveRecord(type, record);
+      return setAside;
     },
   };
 }

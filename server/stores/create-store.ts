@@ -1,6 +1,7 @@
 import type { Membership, RequestBody } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
 import { getDefaultLoyaltyRules } from '@/domain/loyalty';
+import { DEFAULT_WALLETS } from '@/domain/payments';
 import { PRESET_PERMISSIONS, ROLE_PRESETS } from '@/domain/permissions';
 import { createBaseRecord } from '@/domain/sync/record';
 import { countAttempt, DAY_MS } from '@/server/auth/attempt-limits';
@@ -36,6 +37,7 @@ export async function createStore(
       address: null,
       taxNumber: null,
       receiptFooter: null,
+      wallets: DEFAULT_WALLETS,
       fieldStamps: {},
     });
     const ownerRoleId = crypto.randomUUID();

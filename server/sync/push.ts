@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 
 import { indexById } from '@/domain/collections';
 import type { RecordType } from '@/domain/records/record-types';
+import type { PaidRecord } from '@/domain/records/set-aside';
 import {
   applyChange,
   assertMayWrite,
@@ -22,6 +23,7 @@ import {
   type Refusal,
   type SyncQuery,
 } from '@/domain/sync/protocol';
+import { createBaseRecord } from '@/domain/sync/record';
 import { REFUSAL_STATUSES, RefusalError } from '@/domain/sync/refusal';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
 import type { Session } from '@/server/auth/sessions';
@@ -68,27 +70,34 @@ async function acceptChange(
 ): Promise<Acknowledgement> {
   const { id } = change;
   const key = getRecordKey(change);
+  const { operation, isPayment } = getChangeDefinition(change.kind);
   const previous = writer.findRecord(key);
-  if (previous && getChangeDefinition(change.kind).operation === 'create') {
-    // Another device already created this record, for example the void of the same sale.
-    assertAuthorized(sender, change);
-    return { id, status: APPLIED_STATUS, version: writer.issueVersion() };
-  }
-
   const rules: RecordRules<RecordType> | undefined = ruleSet[key.type];
   const store = requireRecord(writer, { type: 'store', id: writer.storeId });
   const changeContext = { store, deviceId: sender.deviceId, findRecord: writer.findRecord };
   try {
     assertAuthorized(sender, change);
     const { record, activityEntry } = applyChange(clampedChange, changeContext);
-    const resolvedRecord = (await rules?.resolveRecord?.({ change, record, previous, store })) ?? record;
-    const version = writer.saveRecord(key.type, resolvedRecord);
+    const input = { change, record, previous, store };
+    const isDuplicate = previous !== null && operation === 'create';
+    if (isDuplicate) rules?.handleDuplicate?.(input);
+    const version = isDuplicate
+      ? writer.issueVersion()
+      : writer.saveRecord(key.type, (await rules?.resolveRecord?.(input)) ?? record);
     if (activityEntry) writer.saveRecord('activity', activityEntry);
     return { id, status: APPLIED_STATUS, version };
   } catch (error) {
-    if (!(error instanceof RefusalError) || !rules?.setAsideRecord) throw error;
-    const { record } = applyChange(clampedChange, changeContext);
-    return { id, status: SET_ASIDE_STATUS, version: rules.setAsideRecord(record, error.reason) };
+    if (!(error instanceof RefusalError) || !isPayment) throw error;
+    const record = applyChange(clampedChange, changeContext).record as PaidRecord;
+    const base = createBaseRecord(record.id, writer.storeId, sender.userId, writer.issueTimestamp());
+    const version = writer.saveRecord('setAside', {
+      ...base,
+      record,
+      reason: error.reason,
+      decision: null,
+      fieldStamps: {},
+    });
+    return { id, status: SET_ASIDE_STATUS, version };
   }
 }
 

@@ -1,6 +1,5 @@
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import type { Change } from '@/domain/sync/change';
-import type { RefusalReason } from '@/domain/sync/refusal';
 import { createAlertRules } from '@/server/alerts/alert-rules';
 import { createCustomerRules } from '@/server/customers/customer-rules';
 import { createProductRules } from '@/server/products/product-rules';
@@ -9,7 +8,8 @@ import {
   createDeliveryRules,
   createSupplierRules,
 } from '@/server/purchasing/purchasing-rules';
-import { createSaleRules, createSetAsideRules } from '@/server/sales/sale-rules';
+import { createReturnRules, createVoidRules } from '@/server/sales/refund-rules';
+import { ACCOUNT_ENTRY_RULES, createSaleRules, createSetAsideRules } from '@/server/sales/sale-rules';
 import type { DeviceAccess } from '@/server/stores/memberships';
 import { createStoreRules } from '@/server/stores/store-rules';
 import type { StoreWriter } from '@/server/sync/store-writer';
@@ -27,8 +27,8 @@ export type RuleInput<Type extends RecordType> = {
 export type RecordRules<Type extends RecordType> = {
   /** Returns the record to save, or throws `RefusalError`. */
   resolveRecord?(input: RuleInput<Type>): RecordMap[Type] | Promise<RecordMap[Type]>;
-  /** Keeps a refused record outside every figure and returns its version. Without it, the refusal stands. */
-  setAsideRecord?(record: RecordMap[Type], reason: RefusalReason): number;
+  /** Runs instead of `resolveRecord` if another device already created a record with this id. */
+  handleDuplicate?(input: RuleInput<Type>): void;
   /** Runs after the push's records and balances are written. */
   finishPush?(): Promise<void>;
 };
@@ -40,10 +40,13 @@ export function createRuleSet(writer: StoreWriter, sender: DeviceAccess): RuleSe
     store: createStoreRules(writer),
     role: ROLE_RULES,
     member: createMemberRules(writer, sender),
-    setAsideSale: createSetAsideRules(writer),
+    setAside: createSetAsideRules(writer),
     product: createProductRules(writer),
     customer: createCustomerRules(writer),
-    sale: createSaleRules(writer, sender),
+    sale: createSaleRules(sender),
+    saleVoid: createVoidRules(writer),
+    saleReturn: createReturnRules(writer),
+    accountEntry: ACCOUNT_ENTRY_RULES,
     supplier: createSupplierRules(writer),
     delivery: createDeliveryRules(writer),
     deliveryCancellation: createCancellationRules(writer),

@@ -5,24 +5,33 @@ import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
 import { writeRows } from '@/server/database/bulk-write';
 import type { Queryable } from '@/server/database/connection';
+import { cashEntries, cashUps } from '@/server/database/schema/cash';
+import { accountEntries, accountReversals } from '@/server/database/schema/credit';
 import { expenses } from '@/server/database/schema/expenses';
 import {
-  suppliers,
+  costMirrors,
   deliveries,
   deliveryCancellations,
   movementMirrors,
-  costMirrors,
+  suppliers,
 } from '@/server/database/schema/purchasing';
-import { customers, sales, saleVoids, setAsideSales } from '@/server/database/schema/sales';
 import {
-  stockCounts,
-  stockAlerts,
+  customers,
+  refundExcesses,
+  saleReturns,
+  sales,
+  saleVoids,
+  setAsideRecords,
+} from '@/server/database/schema/sales';
+import {
   productCosts,
   products,
   stockAdjustments,
+  stockAlerts,
+  stockCounts,
 } from '@/server/database/schema/stock';
-import { tills, activityEntries, members, roles, stores } from '@/server/database/schema/stores';
-import { memberContacts, invitations } from '@/server/database/schema/team';
+import { activityEntries, members, roles, stores, tills } from '@/server/database/schema/stores';
+import { invitations, memberContacts } from '@/server/database/schema/team';
 
 type RecordTable<StoredRecord> = {
   table: PgTable &
@@ -43,7 +52,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   customer: { table: customers },
   sale: { table: sales },
   saleVoid: { table: saleVoids },
-  setAsideSale: { table: setAsideSales },
+  setAside: { table: setAsideRecords },
   supplier: { table: suppliers },
   delivery: { table: deliveries },
   deliveryCancellation: { table: deliveryCancellations },
@@ -55,6 +64,12 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   till: { table: tills },
   memberContact: { table: memberContacts },
   invitation: { table: invitations },
+  saleReturn: { table: saleReturns },
+  refundExcess: { table: refundExcesses },
+  accountEntry: { table: accountEntries },
+  accountReversal: { table: accountReversals },
+  cashEntry: { table: cashEntries },
+  cashUp: { table: cashUps },
   activity: { table: activityEntries },
 };
 

@@ -25,9 +25,9 @@ export async function updateLocalAlerts(
     balances.filter(({ ledger }) => ledger === 'stock').map((stock) => [stock.subjectId, stock]),
   );
   if (stocks.size === 0) return;
-  const { id, lowStockThreshold, archived, deleted } = products;
+  const { id, lowStockThreshold, archived, deleted, tracksStock } = products;
   const movedProducts = await database.orm
-    .select({ id, lowStockThreshold, archived, deleted, hasOpenAlert })
+    .select({ id, lowStockThreshold, archived, deleted, tracksStock, hasOpenAlert })
     .from(products)
     .where(isAnyOf(id, [...stocks.keys()]));
 

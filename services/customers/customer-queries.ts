@@ -9,7 +9,8 @@ import { FIRST_ROW, matchSearchText, type Page } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
 import { countByArchiveState, type ArchiveCounts } from '@/services/records/archive-counts';
 
-export type CustomerDetail = Customer & { points: number; totalSpent: Money };
+/** A negative `debt` is money that the customer has on account. */
+export type CustomerDetail = Customer & { points: number; totalSpent: Money; debt: Money };
 
 export type CustomerSearch = { search: string; isArchived?: boolean };
 
@@ -23,7 +24,12 @@ async function selectCustomers(
   page: Page,
 ): Promise<CustomerDetail[]> {
   const rows = await context.database.orm
-    .select({ customer: customers, points: selectBalance('points'), totalSpent: selectBalance('spent') })
+    .select({
+      customer: customers,
+      points: selectBalance('points'),
+      totalSpent: selectBalance('spent'),
+      debt: selectBalance('debt'),
+    })
     .from(customers)
     .where(and(eq(customers.deleted, false), condition))
     .orderBy(customers.searchText)

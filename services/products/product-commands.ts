@@ -1,6 +1,7 @@
 import { and, eq, inArray, ne, type SQL } from 'drizzle-orm';
 
 import type { CurrencyCode } from '@/domain/currencies';
+import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import type { ProductFields } from '@/domain/records/product';
@@ -10,7 +11,12 @@ import { products } from '@/lib/database/schema/stock';
 import { FieldError } from '@/lib/field-error';
 import { generateId } from '@/lib/random';
 import { runInTransaction, type StoreContext } from '@/services/context';
-import { isNotDeleted, listValuesInUse, matchBarcode } from '@/services/products/product-queries';
+import {
+  findProduct,
+  isNotDeleted,
+  listValuesInUse,
+  matchBarcode,
+} from '@/services/products/product-queries';
 import { hasHistory } from '@/services/records/balances';
 import { commitChanges, type ChangeDraft } from '@/services/records/commit-changes';
 import { getStore } from '@/services/store/workspace';
@@ -32,7 +38,7 @@ async function findOtherName(
 async function assertUnique(
   context: StoreContext,
   productId: string,
-  { name, barcode }: Partial<ProductInput>,
+  { name, barcode, packs = [] }: Partial<ProductInput>,
 ): Promise<void> {
   if (name) {
     // Naming both values of `archived` lets SQLite use the index on names.
@@ -43,9 +49,13 @@ async function assertUnique(
     const otherName = await findOtherName(context, productId, hasSameName);
     if (otherName) throw new FieldError('name', 'name_taken', otherName);
   }
-  if (barcode) {
-    const otherName = await findOtherName(context, productId, matchBarcode(barcode));
-    if (otherName) throw new FieldError('barcode', 'barcode_taken', otherName);
+  const codes = [
+    { field: 'barcode', code: barcode },
+    ...packs.map((pack) => ({ field: 'packs', code: pack.barcode })),
+  ];
+  for (const { field, code } of codes) {
+    const otherName = code && (await findOtherName(context, productId, matchBarcode(code)));
+    if (otherName) throw new FieldError(field, 'barcode_taken', otherName);
   }
 }
 
@@ -106,6 +116,15 @@ export function updateProduct(
       { kind: 'update_product', data: { id: productId, fields } },
       ...buildCostDrafts(productId, costPrice, currency),
     ]);
+    // Sales made while no stock was kept would otherwise show as a negative stock.
+    const stockQty = fields.tracksStock ? ((await findProduct(context, productId))?.stockQty ?? 0) : 0;
+    if (stockQty < 0)
+      await adjustStock(context, {
+        productId,
+        delta: Math.min(-stockQty, LIMITS.quantity),
+        cause: 'opening',
+        note: null,
+      });
   });
 }
 

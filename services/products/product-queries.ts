@@ -1,5 +1,6 @@
 import { and, count, desc, eq, isNotNull, or, sql, type SQL } from 'drizzle-orm';
 
+import { listEquivalentBarcodes } from '@/domain/barcode';
 import { convertFaceValue, type Money } from '@/domain/money';
 import { ONE_UNIT, type Quantity } from '@/domain/quantity';
 import type { Product } from '@/domain/records/product';
@@ -13,7 +14,7 @@ import type { StoreContext } from '@/services/context';
 import { findCostPrice } from '@/services/products/costs';
 import { getStore } from '@/services/store/workspace';
 
-/** `salePrice` is in the store's current currency. */
+/** Its prices are in the store's current currency. */
 export type StockedProduct = Product & { stockQty: Quantity; threshold: Quantity; stockLevel: StockLevel };
 
 export type ProductFilter = 'all' | 'low' | 'negative' | 'archived';
@@ -24,14 +25,15 @@ const stockQty = sql<number>`coalesce(${balances.amount}, 0)`;
 const isStockBalance = and(eq(balances.subjectId, products.id), eq(balances.ledger, 'stock'));
 
 export const isNotDeleted = eq(products.deleted, false);
+export const isStocked = eq(products.tracksStock, true);
 export const isOnSale = and(isNotDeleted, eq(products.archived, false));
 
 function matchFilter(filter: ProductFilter, store: Store): SQL | undefined {
   const threshold = sql`coalesce(${products.lowStockThreshold}, ${store.defaultLowStock}) * ${ONE_UNIT}`;
   return {
     all: isOnSale,
-    low: and(isOnSale, sql`${stockQty} BETWEEN 0 AND ${threshold}`),
-    negative: and(isOnSale, sql`${stockQty} < 0`),
+    low: and(isOnSale, isStocked, sql`${stockQty} BETWEEN 0 AND ${threshold}`),
+    negative: and(isOnSale, isStocked, sql`${stockQty} < 0`),
     archived: and(isNotDeleted, eq(products.archived, true)),
   }[filter];
 }
@@ -67,9 +69,14 @@ export async function selectProducts(
       ...row.product,
       salePrice: convertFaceValue(row.product.salePrice, row.product.priceCurrency, store.currency),
       priceCurrency: store.currency,
+      packs: row.product.packs.map((pack) => ({
+        ...pack,
+        price: convertFaceValue(pack.price, pack.priceCurrency, store.currency),
+        priceCurrency: store.currency,
+      })),
       stockQty: row.stockQty,
       threshold,
-      stockLevel: getStockLevel(row.stockQty, threshold),
+      stockLevel: row.product.tracksStock ? getStockLevel(row.stockQty, threshold) : 'normal',
     };
   });
 }
@@ -91,10 +98,12 @@ export async function findProduct(context: StoreContext, productId: string): Pro
   return product && !product.deleted ? product : null;
 }
 
-/** A UPC-A code is the EAN-13 code without its leading 0, and scanners report either form. */
-export function matchBarcode(code: string): SQL {
-  const isUpc = /^0?\d{12}$/.test(code);
-  return isAnyOf(products.barcode, isUpc ? [code.slice(-12), `0${code.slice(-12)}`] : [code]);
+/** Matches the barcode of a product or of one of its packs. */
+export function matchBarcode(code: string): SQL | undefined {
+  const codes = listEquivalentBarcodes(code);
+  const hasPackCode = sql`${products.id} IN (
+    SELECT packed.id FROM products packed, json_each(packed.packs) WHERE packed.packs != '[]' AND value ->> 'barcode' IN ${codes})`;
+  return or(isAnyOf(products.barcode, codes), hasPackCode);
 }
 
 /** Prefers a product on sale to an archived one, and a barcode to a SKU. */

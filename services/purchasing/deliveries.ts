@@ -116,8 +116,9 @@ export function receiveDelivery(
       receivedAt: header.receivedAt ?? (await issueTimestamp(context)),
       currency,
     };
-    const lines = (await listDraftLines(context, 'delivery')).map(({ productId, qty, unitCost }) => ({
+    const lines = (await listDraftLines(context, 'delivery')).map(({ productId, qty, unitCost, pack }) => ({
       productId,
+      pack: pack ?? undefined,
       qty,
       unitCost,
     }));

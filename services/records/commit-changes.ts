@@ -1,3 +1,4 @@
+import { sumFlows } from '@/domain/records/cash-up';
 import type { ChangeData, ChangeKind } from '@/domain/records/change-kinds';
 import { deriveEffects } from '@/domain/records/record-types';
 import {
@@ -53,6 +54,7 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
   const outboxRows: OutboxRow[] = [];
   const baseRows: (typeof baseRecords.$inferInsert)[] = [];
   const entries: PendingEntry[] = [];
+  let { shift } = state;
   for (const change of changes) {
     const key = getRecordKey(change);
     const previous = cache.findRecord(key);
@@ -69,8 +71,9 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
 
     const sequence = state.lastSequence + outboxRows.length + 1;
     outboxRows.push(buildOutboxRow(change, sequence, drafts.length > MAX_INTERACTIVE_CHANGE_COUNT));
-    for (const entry of listLedgerEntries(deriveEffects(key.type, [record])))
-      entries.push({ ...entry, sequence });
+    const effects = deriveEffects(key.type, [record]);
+    for (const entry of listLedgerEntries(effects)) entries.push({ ...entry, sequence });
+    shift &&= { ...shift, flows: sumFlows([...shift.flows, ...effects.moneyFlows]) };
   }
 
   for (const [type, records] of cache.takeModifiedRecords()) await storeRecords(database, type, records);
@@ -82,7 +85,11 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
   );
   await insertMissingRows(database, baseRecords, baseRows);
   await insertMissingRows(database, outbox, outboxRows);
-  await updateDeviceState(database, { ...clock, lastSequence: state.lastSequence + outboxRows.length });
+  await updateDeviceState(database, {
+    ...clock,
+    shift,
+    lastSequence: state.lastSequence + outboxRows.length,
+  });
 }
 
 /**

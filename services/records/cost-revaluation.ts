@@ -1,11 +1,9 @@
-import { and, between, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import { computeSoldCost, type SoldLine } from '@/domain/cost-of-goods';
 import type { CostEntry } from '@/domain/sync/effects';
 import type { Timestamp } from '@/domain/time';
 import type { Database } from '@/lib/database/database';
-import { sales } from '@/lib/database/schema/sales';
-import { stockMovements } from '@/lib/database/schema/stock';
 import { isCostInEffect } from '@/services/products/costs';
 import { accumulateTotals, loadCostTimelines, type SaleSpan } from '@/services/records/totals';
 
@@ -25,27 +23,19 @@ async function listAffectedSpans(database: Database, costs: CostEntry[]): Promis
   return rows.map(([productId, firstAt, lastAt]) => ({ productId, firstAt, lastAt }));
 }
 
-function listSoldLines(database: Database, span: SaleSpan): Promise<SoldLine[]> {
-  const { productId, at, delta, reason, refId } = stockMovements;
-  const isNotVoided = sql`NOT EXISTS (SELECT 1 FROM sale_voids WHERE sale_voids.id = ${sales.id})`;
-  return database.orm
-    .select({
-      productId,
-      at,
-      qty: sql<number>`-${delta}`,
-      businessDay: sales.businessDay,
-      currency: sales.currency,
-    })
-    .from(stockMovements)
-    .innerJoin(sales, eq(sales.id, refId))
-    .where(
-      and(
-        eq(productId, span.productId),
-        between(at, span.firstAt, span.lastAt),
-        eq(reason, 'sale'),
-        isNotVoided,
-      ),
-    );
+/** Goods returned to stock are negative lines, valued at the time of their sale. */
+async function listSoldLines(
+  database: Database,
+  { productId, firstAt, lastAt }: SaleSpan,
+): Promise<SoldLine[]> {
+  const rows = await database.orm.values<[Timestamp, number, string, SoldLine['currency']]>(sql`
+    SELECT sales.createdAt, -delta, coalesce(sale_returns.businessDay, sales.businessDay), sales.currency
+    FROM stock_movements
+    LEFT JOIN sale_returns ON reason = 'return' AND sale_returns.id = refId
+    JOIN sales ON sales.id = coalesce(sale_returns.saleId, refId)
+    WHERE productId = ${productId} AND at BETWEEN ${firstAt} AND ${lastAt} AND reason IN ('sale', 'return')
+      AND sales.createdAt >= ${firstAt} AND NOT EXISTS (SELECT 1 FROM sale_voids WHERE sale_voids.id = sales.id)`);
+  return rows.map(([at, qty, businessDay, currency]) => ({ productId, at, qty, businessDay, currency }));
 }
 
 /** Equal for two timelines that give every sale the same cost. */

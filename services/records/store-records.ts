@@ -8,6 +8,7 @@ import { negateEffects } from '@/domain/sync/effects';
 import { deleteRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/lib/database/record-tables';
+import { debtEntries } from '@/lib/database/schema/credit';
 import { costEntries, stockMovements } from '@/lib/database/schema/stock';
 import { revalueSales } from '@/services/records/cost-revaluation';
 import { addTotals } from '@/services/records/totals';
@@ -18,6 +19,12 @@ async function removeStoredEffects(database: Database, type: RecordType, ids: st
   await addTotals(database, negateEffects(effects));
   const { productId, at, refId, reason } = stockMovements;
   await deleteRows(database, stockMovements, effects.movements, [productId, at, refId, reason]);
+  await deleteRows(database, debtEntries, effects.debtEntries, [
+    debtEntries.customerId,
+    debtEntries.at,
+    debtEntries.refId,
+    debtEntries.recordType,
+  ]);
   const costKey = [costEntries.productId, costEntries.at, costEntries.refId, costEntries.isReversal];
   await revalueSales(database, effects.costs, () =>
     deleteRows(database, costEntries, effects.costs, costKey),
@@ -38,6 +45,7 @@ export async function storeRecords<Type extends RecordType>(
   await upsertRecords(database, type, records);
   const effects = deriveEffects(type, records);
   await upsertRows(database, stockMovements, effects.movements);
+  await upsertRows(database, debtEntries, effects.debtEntries);
   await revalueSales(database, effects.costs, () => upsertRows(database, costEntries, effects.costs));
   await addTotals(database, effects);
 }

@@ -1,10 +1,12 @@
 import { and, between, eq, max, sql, type SQL } from 'drizzle-orm';
+import type { TFunction } from 'i18next';
 
 import { roundCosts } from '@/domain/cost-of-goods';
 import { computeMargin } from '@/domain/figures';
 import type { Money } from '@/domain/money';
 import { listDays, splitByMonth, type DayRange } from '@/domain/periods';
 import type { Quantity } from '@/domain/quantity';
+import { NO_PRODUCT_ID } from '@/domain/sync/effects';
 import { dailyTotals, getDayPeriod, getMonthPeriod } from '@/lib/database/schema/sales';
 import type { StoreContext } from '@/services/context';
 import { isCostInEffect } from '@/services/products/costs';
@@ -97,4 +99,8 @@ export async function countProductsWithoutCost(context: StoreContext, range: Day
     sql`SELECT count(*) FROM (${await selectProductSums(context, range)}) sums WHERE NOT ${hasCostEntry}`,
   );
   return row?.[0] ?? 0;
+}
+
+export function getFiguresName({ productId, name }: ProductFigures, t: TFunction): string {
+  return name ?? t(productId === NO_PRODUCT_ID ? 'till.freeAmount' : 'reports.unknownProduct');
 }

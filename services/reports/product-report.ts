@@ -1,7 +1,7 @@
 import { sumValues } from '@/domain/money';
 import { buildTable, type ColumnSource, type ReportContent } from '@/lib/reports/report';
 import type { StoreContext } from '@/services/context';
-import { listProductFigures, type ProductFigures } from '@/services/reports/product-figures';
+import { getFiguresName, listProductFigures, type ProductFigures } from '@/services/reports/product-figures';
 import type { ReportRequest } from '@/services/reports/reports';
 
 export async function buildProductReport(
@@ -37,7 +37,7 @@ export async function buildProductReport(
         {
           label: t('products.product'),
           type: 'text',
-          getCell: (product) => product.name ?? t('reports.unknownProduct'),
+          getCell: (product) => getFiguresName(product, t),
         },
         createColumn('revenue'),
         { label: t('common.quantity'), type: 'quantity', getCell: (product) => product.qty },

@@ -5,10 +5,14 @@ import { describeTill, type Localizer } from '@/lib/format';
 import type { Report } from '@/lib/reports/report';
 import { convertToPrintDocument } from '@/lib/reports/report-document';
 import { runInTransaction, type StoreContext } from '@/services/context';
+import { findTotalDebt } from '@/services/credit/debtors';
+import { buildCashUpReport } from '@/services/reports/cash-up-report';
+import { buildCreditReport } from '@/services/reports/credit-report';
 import { buildExpenseReport } from '@/services/reports/expense-report';
 import { buildProductReport } from '@/services/reports/product-report';
 import { buildSalesReport } from '@/services/reports/sales-report';
 import { buildStockReport } from '@/services/reports/stock-report';
+import { hasAnyRecord } from '@/services/store/store-settings';
 import { getToday } from '@/services/store/store-time';
 import { listTillsUnsyncedSince } from '@/services/store/tills';
 import { assertPermission, getStore } from '@/services/store/workspace';
@@ -22,6 +26,8 @@ const REPORT_BUILDERS = {
   products: buildProductReport,
   expenses: buildExpenseReport,
   stock: buildStockReport,
+  credit: buildCreditReport,
+  cash: buildCashUpReport,
 };
 
 export type ReportKind = keyof typeof REPORT_BUILDERS;
@@ -31,6 +37,15 @@ export const REPORT_KINDS = Object.keys(REPORT_BUILDERS) as ReportKind[];
 export type ReportRequest = { range: DayRange; localizer: Localizer; isSummary: boolean };
 
 export type ExportFormat = 'excel' | 'pdf';
+
+/** Leaves out the reports of features that the store has not used. */
+export async function listReportKinds(context: StoreContext): Promise<ReportKind[]> {
+  const isUsed: Partial<Record<ReportKind, boolean>> = {
+    credit: (await findTotalDebt(context)) !== null,
+    cash: await hasAnyRecord(context, 'cashUp'),
+  };
+  return REPORT_KINDS.filter((kind) => isUsed[kind] !== false);
+}
 
 async function listCompletenessNotes(
   context: StoreContext,

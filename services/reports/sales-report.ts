@@ -1,13 +1,17 @@
-import { and, between, or, sql } from 'drizzle-orm';
+import { and, between, sql } from 'drizzle-orm';
 
 import { groupItems, indexById } from '@/domain/collections';
 import { computeFigures, sumMetric } from '@/domain/figures';
-import type { PaymentMethod } from '@/domain/records/sale';
+import { sumValues } from '@/domain/money';
+import { listSalePayments } from '@/domain/payments';
 import type { DailyMetric, DailyTotal } from '@/domain/sync/effects';
-import { dailyTotals, sales, saleVoids } from '@/lib/database/schema/sales';
+import { dailyTotals, sales } from '@/lib/database/schema/sales';
+import { describePayments, getChannelName } from '@/lib/payment-names';
 import { buildTable, type ColumnSource, type ReportContent, type ReportTable } from '@/lib/reports/report';
 import type { StoreContext } from '@/services/context';
+import { listRefundTables } from '@/services/reports/refund-tables';
 import type { ReportRequest } from '@/services/reports/reports';
+import { listReturnsInRange } from '@/services/sales/returns';
 import { listMembers, selectMemberName } from '@/services/store/members';
 
 type Group = [key: string, totals: DailyTotal[]];
@@ -58,14 +62,14 @@ async function listSummaryTables(
       ...(hasVat ? [vat] : []),
     ],
   );
-  const byMethod = buildTable(t('reports.byMethod'), groupTotals(totals, ['payment'], getDimension), [
-    {
-      label: t('sales.payment'),
-      type: 'text',
-      getCell: ([method]) => t(`sales.paymentMethods.${method as PaymentMethod}`),
-    },
-    createSumColumn(t('common.amount'), 'payment'),
-  ]);
+  const buildChannelTable = (title: string, metric: DailyMetric): ReportTable =>
+    buildTable(title, groupTotals(totals, [metric], getDimension), [
+      { label: t('sales.payment'), type: 'text', getCell: ([channel]) => getChannelName(channel, t) },
+      createSumColumn(t('common.amount'), metric),
+    ]);
+  const byMethod = buildChannelTable(t('reports.byMethod'), 'payment');
+  const moneyTaken = buildChannelTable(t('reports.moneyTaken'), 'money');
+  const differsFromRevenue = String([...moneyTaken.rows].sort()) !== String([...byMethod.rows].sort());
   const byRate = buildTable(
     t('reports.byVatRate'),
     groupTotals(totals, ['taxed_revenue', 'vat'], getDimension),
@@ -100,48 +104,40 @@ async function listSummaryTables(
       createSumColumn(t('reports.voidedAmount'), 'void_total'),
     ],
   );
-  return [byDay, byMethod, ...(hasVat ? [byRate] : []), byCashier];
+  return [
+    byDay,
+    byMethod,
+    ...(differsFromRevenue ? [moneyTaken] : []),
+    ...(hasVat ? [byRate] : []),
+    byCashier,
+  ];
 }
 
-/** The voids made in the period, and the later voids of its sales. */
-async function buildVoidTable(
-  context: StoreContext,
-  { range, localizer: { t } }: ReportRequest,
-): Promise<ReportTable> {
-  const { firstDay, lastDay } = range;
-  const { businessDay, createdAt, createdBy, reason, sale } = saleVoids;
-  const voids = await context.database.orm
-    .select({ businessDay, reason, sale, authorName: selectMemberName(createdBy) })
-    .from(saleVoids)
-    .where(
-      and(
-        sql`${businessDay} >= ${firstDay}`,
-        or(sql`${businessDay} <= ${lastDay}`, between(sql`${sale} ->> 'businessDay'`, firstDay, lastDay)),
-      ),
-    )
-    .orderBy(createdAt);
-  return buildTable(t('reports.voids'), voids, [
-    { label: t('reports.number'), type: 'text', getCell: (row) => row.sale.number },
-    { label: t('common.amount'), type: 'money', getCell: (row) => row.sale.total },
-    { label: t('reports.soldOn'), type: 'day', getCell: (row) => row.sale.businessDay },
-    { label: t('reports.voidedOn'), type: 'day', getCell: (row) => row.businessDay },
-    { label: t('reports.voidedBy'), type: 'text', getCell: (row) => row.authorName },
-    { label: t('common.reason'), type: 'text', getCell: (row) => row.reason },
-  ]);
-}
-
+/** A return is a negative row, so that the table adds up to the period's revenue. */
 async function buildSaleTable(
   context: StoreContext,
-  { range, localizer: { t } }: ReportRequest,
+  { range, localizer }: ReportRequest,
   hasVat: boolean,
 ): Promise<ReportTable> {
-  const { number, createdAt, createdBy, customerName, paymentMethod, vatTotal, total, businessDay } = sales;
-  const rows = await context.database.orm
+  const { t } = localizer;
+  const {
+    number,
+    createdAt,
+    createdBy,
+    customerName,
+    paymentMethod,
+    payments,
+    vatTotal,
+    total,
+    businessDay,
+  } = sales;
+  const saleRows = await context.database.orm
     .select({
       number,
       createdAt,
       customerName,
       paymentMethod,
+      payments,
       vatTotal,
       total,
       cashierName: selectMemberName(createdBy),
@@ -154,6 +150,16 @@ async function buildSaleTable(
       ),
     )
     .orderBy(businessDay, createdAt);
+  const returnRows = (await listReturnsInRange(context, range)).map((row) => ({
+    ...row.sale,
+    number: t('returns.numbered', { number: row.sale.number }),
+    createdAt: row.createdAt,
+    cashierName: row.authorName,
+    payments: row.refunds,
+    vatTotal: -sumValues(row.lines.map((line) => line.vat)),
+    total: -row.total,
+  }));
+  const rows = [...saleRows, ...returnRows];
   const vat: ColumnSource<(typeof rows)[number]> = {
     label: t('figures.vat'),
     type: 'money',
@@ -167,7 +173,7 @@ async function buildSaleTable(
     {
       label: t('sales.payment'),
       type: 'text',
-      getCell: (sale) => t(`sales.paymentMethods.${sale.paymentMethod}`),
+      getCell: (sale) => describePayments(listSalePayments(sale), localizer),
     },
     ...(hasVat ? [vat] : []),
     { label: t('common.amount'), type: 'money', getCell: (sale) => sale.total },
@@ -186,9 +192,9 @@ export async function buildSalesReport(
     .where(between(dailyTotals.businessDay, range.firstDay, range.lastDay))
     .orderBy(dailyTotals.businessDay);
   const figures = computeFigures(totals);
-  const voidTable = await buildVoidTable(context, request);
+  const refundTables = await listRefundTables(context, request);
   const tables = await listSummaryTables(context, totals, request);
-  if (voidTable.rows.length > 0) tables.push(voidTable);
+  tables.push(...refundTables);
   if (!isSummary) tables.push(await buildSaleTable(context, request, figures.vat !== 0));
   return {
     highlights: [
@@ -197,7 +203,7 @@ export async function buildSalesReport(
       { label: t('figures.averageBasket'), type: 'money', value: figures.averageBasket, hue: 'violet' },
       { label: t('figures.discounts'), type: 'money', value: sumMetric(totals, 'discount'), hue: 'orange' },
     ],
-    notes: voidTable.rows.length > 0 ? [t('reports.voidNote')] : [],
+    notes: refundTables.length > 0 ? [t('reports.voidNote')] : [],
     tables,
   };
 }

@@ -25,9 +25,9 @@ async function listStockFlows(context: StoreContext, range: DayRange): Promise<S
   const rows = await context.database.orm.values<[string, string, Quantity, Quantity]>(sql`
     SELECT products.id, name,
       coalesce(sum(delta) FILTER (WHERE reason = 'delivery' OR (reason = 'void' AND delta < 0)), 0),
-      coalesce(sum(-delta) FILTER (WHERE reason = 'sale' OR (reason = 'void' AND delta > 0)), 0)
+      coalesce(sum(-delta) FILTER (WHERE reason IN ('sale', 'return') OR (reason = 'void' AND delta > 0)), 0)
     FROM products LEFT JOIN stock_movements ON productId = products.id AND at >= ${start} AND at < ${end}
-    WHERE NOT deleted GROUP BY products.id ORDER BY foldedName`);
+    WHERE NOT deleted AND tracksStock GROUP BY products.id ORDER BY foldedName`);
   const productIds = rows.map(([id]) => id);
   const openings = await listStockBefore(context, productIds, start);
   const closings = await listStockBefore(context, productIds, end);

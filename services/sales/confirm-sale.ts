@@ -4,12 +4,12 @@ import {
   findCartProblem,
   type Cart,
   type CartDraft,
-  type Payment,
 } from '@/domain/cart';
 import { formatReceiptNumber } from '@/domain/receipt-number';
 import type { Store } from '@/domain/records/store';
 import { canRedeemPoints } from '@/domain/sale-totals';
 import { getCorrectedTimeMs } from '@/domain/sync/device-clock';
+import { isTenderValid, type Tender } from '@/domain/tender';
 import { formatTimestamp } from '@/domain/time';
 import { selectRecords } from '@/lib/database/record-tables';
 import { FieldError } from '@/lib/field-error';
@@ -31,7 +31,7 @@ async function assertValidCart(context: StoreContext, cart: Cart, store: Store):
 }
 
 /** Saves the sale durably and deletes the cart's draft. Confirming the same draft again does nothing. */
-export function confirmSale(outerContext: StoreContext, draft: CartDraft, payment: Payment): Promise<void> {
+export function confirmSale(outerContext: StoreContext, draft: CartDraft, tender: Tender): Promise<void> {
   return runInTransaction(outerContext, async (context) => {
     const { database } = context;
     const [existingSale] = await selectRecords(database, 'sale', [draft.saleId]);
@@ -47,11 +47,11 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, paymen
     if (state.receiptPrefix === null) throw new Error('The device has no receiptPrefix before it registers');
     const receiptCounter = state.receiptCounter + 1;
     const now = formatTimestamp(getCorrectedTimeMs(state, context.clock.getTimeMs()));
-    const data = buildSaleFields(draft.cart, payment, store, {
+    const data = buildSaleFields(draft.cart, tender, store, {
       number: formatReceiptNumber(state.receiptPrefix, receiptCounter),
       at: now,
     });
-    if (data.change < 0) throw new FieldError('tendered', 'out_of_range');
+    if (!isTenderValid(data)) throw new FieldError('tendered', 'out_of_range');
 
     await updateDeviceState(database, { receiptCounter });
     await commitChanges(context, [{ kind: 'create_sale', id: draft.saleId, data }]);

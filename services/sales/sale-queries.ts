@@ -1,5 +1,6 @@
 import { and, between, desc, eq, like, sql, type SQL } from 'drizzle-orm';
 
+import type { Money } from '@/domain/money';
 import type { DayRange } from '@/domain/periods';
 import { parseReceiptNumber } from '@/domain/receipt-number';
 import type { Sale } from '@/domain/records/sale';
@@ -17,6 +18,7 @@ export type SaleDetail = Sale & {
   voidReason: string | null;
   voidedAt: Timestamp | null;
   voidedByName: string;
+  returnedTotal: Money | null;
   syncState: SyncState;
 };
 
@@ -52,6 +54,7 @@ async function selectSales(
       voidReason: saleVoids.reason,
       voidedAt: saleVoids.createdAt,
       voidedByName: selectMemberName(saleVoids.createdBy),
+      returnedTotal: sql<number | null>`(SELECT sum(total) FROM sale_returns WHERE saleId = sales.id)`,
       syncState,
     })
     .from(sales)

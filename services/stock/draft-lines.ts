@@ -1,15 +1,18 @@
 import { and, count, eq, sql, type SQL } from 'drizzle-orm';
 
 import type { Money } from '@/domain/money';
+import type { PackUnit } from '@/domain/packs';
 import type { Quantity } from '@/domain/quantity';
 import { computeLineCost } from '@/domain/records/delivery';
+import type { Cost } from '@/domain/records/product-cost';
 import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import { draftLines, products } from '@/lib/database/schema/stock';
 import { matchSearchText, type Page } from '@/lib/database/search';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { deleteDraft } from '@/services/drafts';
-import { findCostPrice } from '@/services/products/costs';
+import { getLatestCosts } from '@/services/products/costs';
 import {
+  isStocked,
   listProductsByIds,
   matchProductSearch,
   selectProducts,
@@ -24,7 +27,7 @@ export type LineDraftName = DraftLine['draftName'];
 
 export type DraftProduct = StockedProduct & { line: DraftLine | null };
 
-export type DraftProductDetail = DraftProduct & { costPrice: Money | null };
+export type DraftProductDetail = DraftProduct & { cost: Cost | null };
 
 export type DraftScope = 'all' | 'entered' | 'missing';
 
@@ -58,7 +61,7 @@ export async function listDraftProducts(
   page: Page,
 ): Promise<DraftProduct[]> {
   const isEntered = sql`${products.id} IN (SELECT productId FROM draft_lines WHERE ${matchDraft(context, search.draftName)})`;
-  const isMatch = matchProductSearch(search, await getStore(context));
+  const isMatch = and(matchProductSearch(search, await getStore(context)), isStocked);
   const conditions = {
     all: isMatch,
     entered: and(isEntered, matchSearchText(products.searchText, search.search)),
@@ -83,7 +86,9 @@ export async function findDraftProduct(
 ): Promise<DraftProductDetail | null> {
   const [product] = await listProductsByIds(context, [productId]);
   const [line = null] = await listDraftLines(context, draftName, [productId]);
-  return product ? { ...product, line, costPrice: await findCostPrice(context, productId) } : null;
+  return product
+    ? { ...product, line, cost: (await getLatestCosts(context, [productId])).get(productId) ?? null }
+    : null;
 }
 
 export async function summarizeDraft(
@@ -101,12 +106,13 @@ export async function summarizeDraft(
 export function saveDraftLines(
   outerContext: StoreContext,
   draftName: LineDraftName,
-  lines: { productId: string; qty: Quantity; unitCost?: Money }[],
+  lines: { productId: string; qty: Quantity; unitCost?: Money; pack?: PackUnit }[],
 ): Promise<void> {
   return runInTransaction(outerContext, async (context) => {
     const shared = { userId: context.userId, draftName, enteredAt: await issueTimestamp(context) };
-    const rows = lines.map(({ productId, qty, unitCost = 0 }) => ({
+    const rows = lines.map(({ productId, qty, unitCost = 0, pack = null }) => ({
       ...shared,
+      pack,
       productId,
       qty,
       unitCost,

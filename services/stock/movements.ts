@@ -18,7 +18,7 @@ import { mayReadGroup } from '@/services/store/workspace';
 
 export type MovementSource = Extract<
   RecordType,
-  'sale' | 'saleVoid' | 'delivery' | 'deliveryCancellation' | 'stockCount' | 'stockAdjustment'
+  'sale' | 'saleVoid' | 'saleReturn' | 'delivery' | 'deliveryCancellation' | 'stockCount' | 'stockAdjustment'
 >;
 
 type BalancedMovement = StockMovement & { id: string; balanceAfter: Quantity };
@@ -43,6 +43,7 @@ function getSourceKey(movement: StockMovement): RecordKey<MovementSource> {
   const types = {
     sale: 'sale',
     void: movement.delta > 0 ? 'saleVoid' : 'deliveryCancellation',
+    return: 'saleReturn',
     delivery: 'delivery',
     count: 'stockCount',
     manual: 'stockAdjustment',

@@ -3,7 +3,9 @@ import { and, eq, getTableName, lt, sql } from 'drizzle-orm';
 import { groupItems, indexById } from '@/domain/collections';
 import { SET_ASIDE_STATUS, type Acknowledgement, type Refusal } from '@/domain/sync/protocol';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
+import { isAnyOf } from '@/lib/database/bulk-write';
 import { RECORD_TABLES } from '@/lib/database/record-tables';
+import { activityEntries } from '@/lib/database/schema/store';
 import { outbox } from '@/lib/database/schema/sync';
 import type { StoreContext } from '@/services/context';
 import { revertChange } from '@/services/records/revert-change';
@@ -31,10 +33,22 @@ export async function recordAcknowledgements(
     .where(sql`${id} = received.value ->> 'id' AND ${acknowledgedVersion} IS NULL`)
     .returning({ sequence, id, kind, recordType, recordId, acknowledgedVersion });
 
+  if (changes.length === 0) return;
+
   const acknowledgementsById = indexById(acknowledgements);
   for (const change of changes) {
     if (acknowledgementsById.get(change.id)?.status === SET_ASIDE_STATUS) await revertChange(context, change);
   }
+  // The server's own entry, if it wrote one, arrives by pull.
+  await database.orm.delete(activityEntries).where(
+    and(
+      isAnyOf(
+        activityEntries.id,
+        changes.map((change) => change.id),
+      ),
+      eq(activityEntries.version, 0),
+    ),
+  );
   // A pull does not send a device its own sales, so they get their version here.
   for (const [type, typeChanges] of groupItems(changes, (change) => change.recordType)) {
     const tableName = getTableName(RECORD_TABLES[type].table);

@@ -21,8 +21,14 @@ export type UnsyncedChange = Pick<OutboxRow, 'id' | 'kind' | 'at' | 'state' | 'r
 
 function getSubjectKey(change: OutboxRow, record: RecordMap[RecordType] | null): RecordKey {
   if (record && 'productId' in record) return { type: 'product', id: record.productId };
-  if (record && 'sale' in record) return { type: 'sale', id: record.id };
+  if (record && 'sale' in record) return { type: 'sale', id: record.sale.id };
+  if (record && 'entry' in record) return { type: 'accountEntry', id: record.id };
   return { type: change.recordType, id: change.recordId };
+}
+
+function getAmount(record: RecordMap[RecordType] | null): Money | null {
+  if (record && 'debtDelta' in record) return Math.abs(record.debtDelta);
+  return record && 'total' in record ? record.total : null;
 }
 
 /** Errors first, then newest first. */
@@ -60,7 +66,7 @@ export async function listUnsyncedChanges(
       refusalReason,
       subject,
       subjectName: getRecordLabel(record),
-      amount: record && 'total' in record ? record.total : null,
+      amount: getAmount(cache.findRecord(getOwnKey(change))) ?? getAmount(record),
       canDiscard: canDiscardChange(change),
     };
   });

@@ -9,7 +9,6 @@ import {
   removeLine,
   restoreLine,
   stepQuantity,
-  suggestTenderedAmounts,
   updateLine,
 } from '@/domain/cart';
 
@@ -59,14 +58,6 @@ test.each([
   const cart = fillCart(Array.from({ length: lineCount }, (_, index) => String(index)));
 
   expect(findCartProblem(cart, STORE)).toBe(expected);
-});
-
-test.each([
-  [650, 'XOF', [700, 1000, 2000, 5000, 10_000]],
-  [5000, 'XOF', [6000, 10_000]],
-  [125_050, 'NGN', [130_000, 140_000, 150_000, 200_000]],
-])('a total of %i %s suggests %j', (total, currency, expected) => {
-  expect(suggestTenderedAmounts(total, currency)).toEqual(expected);
 });
 
 test.each([

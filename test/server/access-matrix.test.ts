@@ -125,6 +125,10 @@ test('every route that is not listed as public answers 401 without a session', a
 
 describe('in a store with every kind of record', () => {
   const SHARED_TYPES = [
+    'accountEntry',
+    'accountReversal',
+    'refundExcess',
+    'saleReturn',
     'customer',
     'member',
     'movementMirror',
@@ -132,7 +136,7 @@ describe('in a store with every kind of record', () => {
     'role',
     'sale',
     'saleVoid',
-    'setAsideSale',
+    'setAside',
     'stockAdjustment',
     'stockAlert',
     'stockCount',
@@ -154,7 +158,7 @@ describe('in a store with every kind of record', () => {
     await fillStore(team.owner);
   });
 
-  test("a cashier's pull holds no cost, expense, contact or activity entry", async () => {
+  test("a cashier's pull holds no cost, expense, cash-up, contact or activity entry", async () => {
     const records = await pullRecords(team.cashier);
 
     expect(Object.keys(records).sort()).toEqual(SHARED_TYPES.sort());

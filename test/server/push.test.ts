@@ -51,7 +51,7 @@ test.each([
 
   const { records, balances } = (await client.pull()).body;
   expect(listStatuses(response)).toEqual([202]);
-  expect(records.setAsideSale).toMatchObject([{ reason }]);
+  expect(records.setAside).toMatchObject([{ reason }]);
   expect(balances).toEqual([]);
 });
 

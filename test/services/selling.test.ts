@@ -91,7 +91,7 @@ test('too little cash is refused and saves nothing', async () => {
   const device = await createOwnerDevice();
   const productId = await addProduct(device);
 
-  const selling = sellProduct(device, productId, 1, { payment: { paymentMethod: 'cash', tendered: 1000 } });
+  const selling = sellProduct(device, productId, 1, { payment: { method: 'cash', tendered: 1000 } });
 
   await expect(selling).rejects.toMatchObject({ field: 'tendered' });
   expect(await listAllSales(device)).toEqual([]);

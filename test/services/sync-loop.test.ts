@@ -143,7 +143,7 @@ test("a deactivated member's last sale is set aside on the server before they ar
   cashier.startLoop();
 
   await expect.poll(() => cashier.getSettings()).toMatchObject({ signInNotice: 'member_deactivated' });
-  const rows = await selectServerRows('set_aside_sales', owner.context.storeId);
+  const rows = await selectServerRows('set_aside_records', owner.context.storeId);
   expect(rows).toMatchObject([{ id: sale.id, reason: 'member_deactivated' }]);
 });
 
@@ -157,6 +157,6 @@ test("a signed-out member's sales go with the next member's session, and leave t
   await device.signIn(cashier.contact);
   await device.sync();
 
-  expect(await selectServerRows('set_aside_sales', device.context.storeId)).toHaveLength(2);
+  expect(await selectServerRows('set_aside_records', device.context.storeId)).toHaveLength(2);
   expect(await listAllSales(device)).toEqual([]);
 });

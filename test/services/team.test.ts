@@ -7,7 +7,7 @@ import { ALL_ROWS } from '@/lib/database/search';
 import { pushAndSignOut } from '@/services/account/sign-out';
 import { deleteStore, leaveStore } from '@/services/account/stores';
 import { createExpense } from '@/services/expenses/expenses';
-import { decideSales, listUndecidedSales } from '@/services/sales/set-aside-sales';
+import { decideRecords, listUndecidedRecords } from '@/services/sales/set-aside';
 import { listActivity } from '@/services/store/activity-log';
 import { syncInactiveStores } from '@/services/sync/inactive-stores';
 import { assignRole, updateRole } from '@/services/team/team';
@@ -68,7 +68,7 @@ describe("a deactivated cashier's unsynced sale", () => {
   test('reaches the owner outside every figure', async () => {
     const { owner, productId, sale } = await setSaleAside();
 
-    expect(await listUndecidedSales(owner.context, null, ALL_ROWS)).toMatchObject([
+    expect(await listUndecidedRecords(owner.context, null, ALL_ROWS)).toMatchObject([
       { id: sale.id, reason: 'member_deactivated', cashierName: 'cashier' },
     ]);
     expect([(await getTodayFigures(owner)).revenue, await getStock(owner, productId)]).toEqual([0, 10]);
@@ -78,7 +78,7 @@ describe("a deactivated cashier's unsynced sale", () => {
     const { owner, productId, sale } = await setSaleAside();
     const second = await addDevice(owner);
 
-    for (const device of [owner, second]) await decideSales(device.context, [sale.id], 'accepted');
+    for (const device of [owner, second]) await decideRecords(device.context, [sale.id], 'accepted');
     await syncDevices(owner, second);
 
     expect([(await getTodayFigures(second)).revenue, await getStock(second, productId)]).toEqual([2360, 8]);
@@ -87,7 +87,7 @@ describe("a deactivated cashier's unsynced sale", () => {
   test('is logged when it is dismissed', async () => {
     const { owner, sale } = await setSaleAside();
 
-    await decideSales(owner.context, [sale.id], 'dismissed');
+    await decideRecords(owner.context, [sale.id], 'dismissed');
     await owner.sync();
 
     expect(await listAllSales(owner)).toEqual([]);

@@ -64,7 +64,7 @@ test('points spent on two offline phones leave both sales and a negative balance
 test('spending and points follow the total, not the cash tendered', async () => {
   const device = await createOwnerDevice();
   const customerId = await addCustomer(device);
-  const payment = { paymentMethod: 'cash', tendered: 10_000 };
+  const payment = { method: 'cash', tendered: 10_000 };
 
   const sale = await sellProduct(device, await addProduct(device, { salePrice: 5500 }), 1, {
     customerId,

@@ -10,6 +10,8 @@ import {
 } from './http-client';
 
 const AT = '2026-03-02T10:00:00.000Z';
+const ACCOUNT_FIELDS = { customerName: 'Fatou', currency: 'XOF', note: null };
+const SHIFT_FIELDS = { shiftId: randomUUID(), currency: 'XOF', note: null };
 const DELETION = { deleted: true };
 
 export async function createSample(owner, kind) {
@@ -100,6 +102,52 @@ export const SAMPLE_CHANGES = {
   },
   update_expense: { role: 'manager', buildData: editSample('create_expense', { amount: 60_000 }) },
   delete_expense: { role: 'manager', buildData: editSample('create_expense', DELETION) },
+  take_repayment: {
+    role: 'cashier',
+    buildData: () => ({
+      ...ACCOUNT_FIELDS,
+      customerId: randomUUID(),
+      payment: { method: 'cash', amount: 1000 },
+    }),
+  },
+  carry_over_balance: {
+    role: 'manager',
+    buildData: async (owner) => ({
+      ...ACCOUNT_FIELDS,
+      customerId: await createSample(owner, 'create_customer'),
+      debtDelta: 5000,
+      points: 0,
+    }),
+  },
+  reverse_account_entry: {
+    role: 'manager',
+    buildData: async (owner) => ({ entryId: await createSample(owner, 'take_repayment'), reason: 'Erreur' }),
+  },
+  set_credit_limit: { role: 'manager', buildData: editSample('create_customer', { creditLimit: 10_000 }) },
+  return_goods: {
+    role: 'manager',
+    buildData: async (owner) => ({
+      saleId: await createSample(owner, 'create_sale'),
+      lines: [{ lineIndex: 0, qty: 1000, amount: 1180, vat: 180, isRestocked: true }],
+      pointsDelta: 0,
+      refunds: [{ method: 'cash', amount: 1180 }],
+      note: null,
+    }),
+  },
+  review_refund_excess: {
+    role: 'owner',
+    async buildData(owner) {
+      const data = await SAMPLE_CHANGES.void_sale.buildData(owner);
+      await pushChange(owner, 'void_sale', data);
+      return { id: (await pushChange(owner, 'void_sale', data)).id, fields: { isReviewed: true } };
+    },
+  },
+  put_cash_in: { role: 'cashier', buildData: () => ({ ...SHIFT_FIELDS, kind: 'float', amount: 5000 }) },
+  take_cash_out: { role: 'manager', buildData: () => ({ ...SHIFT_FIELDS, kind: 'cash_out', amount: 5000 }) },
+  close_cash_up: {
+    role: 'cashier',
+    buildData: () => ({ ...SHIFT_FIELDS, openedAt: AT, receiptPrefix: 'TST', flows: [], counted: 5000 }),
+  },
   update_store: {
     role: 'owner',
     buildData: (owner) => ({ id: owner.storeId, fields: { defaultLowStock: 3 } }),
@@ -124,7 +172,7 @@ export const SAMPLE_CHANGES = {
     role: 'owner',
     buildData: async (owner) => ({ id: await addCashier(owner), fields: { active: false } }),
   },
-  decide_set_aside_sale: {
+  decide_set_aside: {
     role: 'owner',
     buildData: async (owner) => ({
       id: (await pushChange(owner, 'create_sale', buildSaleData({ vatTotal: 1 }))).id,

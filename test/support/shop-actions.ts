@@ -10,6 +10,7 @@ import { createSupplier } from '@/services/purchasing/suppliers';
 import { commitChanges } from '@/services/records/commit-changes';
 import { getFigures } from '@/services/reports/figures';
 import { confirmSale } from '@/services/sales/confirm-sale';
+import { findReturn, returnGoods } from '@/services/sales/returns';
 import { findSale, listSales } from '@/services/sales/sale-queries';
 import { voidSale } from '@/services/sales/void-sale';
 import { validateCount } from '@/services/stock/counts';
@@ -20,7 +21,7 @@ import { listUnsyncedChanges } from '@/services/sync/unsynced-changes';
 
 import { convertToThousandths, PRODUCT_INPUT } from './records';
 
-export const EXACT_CASH = { paymentMethod: 'cash', tendered: null };
+export const EXACT_CASH = { method: 'cash', tendered: null };
 
 export function addProduct(device, { stock = 10, ...fields } = {}) {
   const openingStock = convertToThousandths(stock);
@@ -133,4 +134,19 @@ export function enterCount(device, productId, unitCount) {
 export async function countProduct(device, productId, unitCount) {
   await enterCount(device, productId, unitCount);
   return validateCount(device.context, null);
+}
+
+export const ON_ACCOUNT = { method: 'account', tendered: null };
+
+export async function getDebt(device, customerId) {
+  return (await findCustomer(device.context, customerId)).debt;
+}
+
+export async function returnUnits(device, saleId, unitCount, { isRestocked = true, means = null } = {}) {
+  const lines = [{ lineIndex: 0, qty: convertToThousandths(unitCount), isRestocked }];
+  return findReturn(device.context, await returnGoods(device.context, { saleId, lines, means, note: null }));
+}
+
+export function getDayFigures(device, day) {
+  return getFigures(device.context, { firstDay: day, lastDay: day });
 }

@@ -1,8 +1,11 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
-import type { PaymentMethod, Sale, SaleLine } from '@/domain/records/sale';
-import type { SaleDecision } from '@/domain/records/set-aside-sale';
+import type { Payment, PaymentMethod } from '@/domain/payments';
+import type { Sale, SaleLine } from '@/domain/records/sale';
+import type { ReturnFigures } from '@/domain/records/sale-return';
+import type { PaidRecord, SetAsideDecision } from '@/domain/records/set-aside';
+import type { ReturnLine } from '@/domain/returns';
 import type { DailyMetric } from '@/domain/sync/effects';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import type { BusinessDay } from '@/domain/time';
@@ -18,6 +21,7 @@ export const customers = sqliteTable('customers', {
   name: text().notNull(),
   phone: text(),
   note: text(),
+  creditLimit: integer(),
   archived: createBooleanColumn(),
   searchText: text().notNull(),
 });
@@ -37,6 +41,8 @@ export const sales = sqliteTable('sales', {
   total: integer().notNull(),
   vatRatePct: real().notNull(),
   paymentMethod: text().$type<PaymentMethod>().notNull(),
+  payments: text({ mode: 'json' }).$type<Payment[]>(),
+  changeKept: integer().notNull(),
   tendered: integer().notNull(),
   change: integer().notNull(),
   loyaltyEarnPer: integer().notNull(),
@@ -51,15 +57,17 @@ export const saleVoids = sqliteTable('sale_voids', {
   ...createRecordColumns(),
   reason: text().notNull(),
   businessDay: text().notNull(),
+  refunds: createJsonColumn<Payment[]>(),
+  returns: createJsonColumn<ReturnFigures[]>(),
   backdatedProductIds: createJsonColumn<string[]>(),
   sale: createJsonColumn<Sale>(),
 });
 
-export const setAsideSales = sqliteTable('set_aside_sales', {
+export const setAsideRecords = sqliteTable('set_aside_records', {
   ...createEditableRecordColumns(),
   reason: text().$type<RefusalReason>().notNull(),
-  decision: text().$type<SaleDecision>(),
-  sale: createJsonColumn<Sale>(),
+  decision: text().$type<SetAsideDecision>(),
+  record: createJsonColumn<PaidRecord>(),
 });
 
 export const dailyTotals = sqliteTable('daily_totals', {
@@ -88,3 +96,25 @@ export function getDayPeriod(day: BusinessDay): string {
 export function getMonthPeriod(day: BusinessDay): string {
   return `month:${day.slice(0, 7)}`;
 }
+
+export const saleReturns = sqliteTable('sale_returns', {
+  ...createRecordColumns(),
+  saleId: text().notNull(),
+  businessDay: text().notNull(),
+  total: integer().notNull(),
+  pointsDelta: integer().notNull(),
+  note: text(),
+  refunds: createJsonColumn<Payment[]>(),
+  lines: createJsonColumn<ReturnLine[]>(),
+  sale: createJsonColumn<Sale>(),
+});
+
+export const refundExcesses = sqliteTable('refund_excesses', {
+  ...createEditableRecordColumns(),
+  saleId: text().notNull(),
+  number: text().notNull(),
+  businessDay: text().notNull(),
+  total: integer().notNull(),
+  isReviewed: createBooleanColumn(),
+  payments: createJsonColumn<Payment[]>(),
+});

@@ -1,6 +1,7 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
+import type { Pack, PackUnit } from '@/domain/packs';
 import type { AdjustmentCause } from '@/domain/records/stock-adjustment';
 import type { CountLine } from '@/domain/records/stock-count';
 import type { MovementReason } from '@/domain/sync/effects';
@@ -22,6 +23,8 @@ export const products = sqliteTable('products', {
   priceCurrency: text().$type<CurrencyCode>().notNull(),
   lowStockThreshold: integer(),
   vatExempt: createBooleanColumn(),
+  tracksStock: createBooleanColumn(),
+  packs: createJsonColumn<Pack[]>(),
   archived: createBooleanColumn(),
   foldedName: text().notNull(),
   searchText: text().notNull(),
@@ -76,6 +79,7 @@ export const draftLines = sqliteTable('draft_lines', {
   draftName: text().$type<'delivery' | 'count'>().notNull(),
   productId: text().notNull(),
   qty: integer().notNull(),
+  pack: text({ mode: 'json' }).$type<PackUnit>(),
   unitCost: integer().notNull(),
   lineCost: integer().notNull(),
   enteredAt: text().notNull(),

@@ -27,6 +27,7 @@ export const stores = sqliteTable('stores', {
   phone: text(),
   address: text(),
   taxNumber: text(),
+  wallets: createJsonColumn<string[]>(),
   receiptFooter: text(),
 });
 
@@ -64,7 +65,7 @@ export const activityEntries = sqliteTable('activity_entries', {
 export const drafts = sqliteTable('drafts', {
   userId: text().notNull(),
   name: text().notNull(),
-  content: createJsonColumn<unknown>(),
+  content: text({ mode: 'json' }),
 });
 
 export const tills = sqliteTable('tills', {

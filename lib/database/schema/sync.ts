@@ -1,5 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { OpenShift } from '@/domain/records/cash-up';
 import type { ChangeKind } from '@/domain/records/change-kinds';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import type { Ledger } from '@/domain/sync/balances';
@@ -16,6 +17,7 @@ export const deviceState = sqliteTable('device_state', {
   /** Added to the device's clock to get the server's time. */
   clockOffsetMs: integer().notNull(),
   lastStampMs: integer().notNull(),
+  shift: text({ mode: 'json' }).$type<OpenShift>(),
   lastSequence: integer().notNull(),
 });
 

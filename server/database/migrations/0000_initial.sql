@@ -53,6 +53,78 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_contact_unique" UNIQUE("contact")
 );
 --> statement-breakpoint
+CREATE TABLE "cash_entries" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"currency" text NOT NULL,
+	"note" text,
+	CONSTRAINT "cash_entries_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "cash_ups" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"opened_at" timestamp(3) with time zone NOT NULL,
+	"business_day" date NOT NULL,
+	"receipt_prefix" text NOT NULL,
+	"currency" text NOT NULL,
+	"counted" bigint NOT NULL,
+	"note" text,
+	"flows" json NOT NULL,
+	CONSTRAINT "cash_ups_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "account_entries" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"customer_id" uuid NOT NULL,
+	"customer_name" text NOT NULL,
+	"currency" text NOT NULL,
+	"business_day" date NOT NULL,
+	"debt_delta" bigint NOT NULL,
+	"points" bigint NOT NULL,
+	"payment" json,
+	"note" text,
+	CONSTRAINT "account_entries_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "account_reversals" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"reason" text NOT NULL,
+	"business_day" date NOT NULL,
+	"entry" json NOT NULL,
+	CONSTRAINT "account_reversals_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "expenses" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -163,8 +235,48 @@ CREATE TABLE "customers" (
 	"name" text NOT NULL,
 	"phone" text,
 	"note" text,
+	"credit_limit" bigint,
 	"archived" boolean NOT NULL,
 	CONSTRAINT "customers_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "refund_excesses" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"field_stamps" json NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"business_day" date NOT NULL,
+	"total" bigint NOT NULL,
+	"is_reviewed" boolean NOT NULL,
+	"payments" json NOT NULL,
+	CONSTRAINT "refund_excesses_store_id_id_pk" PRIMARY KEY("store_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sale_returns" (
+	"store_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"deleted" boolean NOT NULL,
+	"version" bigint NOT NULL,
+	"byte_count" integer NOT NULL,
+	"sale_id" uuid NOT NULL,
+	"business_day" date NOT NULL,
+	"total" bigint NOT NULL,
+	"points_delta" bigint NOT NULL,
+	"note" text,
+	"refunds" json NOT NULL,
+	"lines" json NOT NULL,
+	"sale" json NOT NULL,
+	CONSTRAINT "sale_returns_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "sale_voids" (
@@ -178,6 +290,8 @@ CREATE TABLE "sale_voids" (
 	"byte_count" integer NOT NULL,
 	"reason" text NOT NULL,
 	"business_day" date NOT NULL,
+	"refunds" json NOT NULL,
+	"returns" json NOT NULL,
 	"backdated_product_ids" uuid[] NOT NULL,
 	"sale" json NOT NULL,
 	CONSTRAINT "sale_voids_store_id_id_pk" PRIMARY KEY("store_id","id")
@@ -207,6 +321,8 @@ CREATE TABLE "sales" (
 	"total" bigint NOT NULL,
 	"vat_rate_pct" numeric NOT NULL,
 	"payment_method" text NOT NULL,
+	"payments" json,
+	"change_kept" bigint NOT NULL,
 	"tendered" bigint NOT NULL,
 	"change" bigint NOT NULL,
 	"loyalty_earn_per" bigint NOT NULL,
@@ -218,7 +334,7 @@ CREATE TABLE "sales" (
 	CONSTRAINT "sales_vat_range" CHECK ("sales"."vat_total" BETWEEN 0 AND "sales"."total")
 );
 --> statement-breakpoint
-CREATE TABLE "set_aside_sales" (
+CREATE TABLE "set_aside_records" (
 	"store_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
@@ -230,8 +346,8 @@ CREATE TABLE "set_aside_sales" (
 	"field_stamps" json NOT NULL,
 	"reason" text NOT NULL,
 	"decision" text,
-	"sale" json NOT NULL,
-	CONSTRAINT "set_aside_sales_store_id_id_pk" PRIMARY KEY("store_id","id")
+	"record" json NOT NULL,
+	CONSTRAINT "set_aside_records_store_id_id_pk" PRIMARY KEY("store_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "product_costs" (
@@ -271,6 +387,8 @@ CREATE TABLE "products" (
 	"price_currency" text NOT NULL,
 	"low_stock_threshold" integer,
 	"vat_exempt" boolean NOT NULL,
+	"tracks_stock" boolean NOT NULL,
+	"packs" json NOT NULL,
 	"archived" boolean NOT NULL,
 	CONSTRAINT "products_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "products_sale_price_range" CHECK ("products"."sale_price" >= 0)
@@ -426,6 +544,7 @@ CREATE TABLE "stores" (
 	"phone" text,
 	"address" text,
 	"tax_number" text,
+	"wallets" json NOT NULL,
 	"receipt_footer" text,
 	CONSTRAINT "stores_store_id_id_pk" PRIMARY KEY("store_id","id"),
 	CONSTRAINT "stores_vat_rate_range" CHECK ("stores"."vat_rate_pct" BETWEEN 0 AND 30)
@@ -522,6 +641,10 @@ CREATE INDEX "attempt_counters_by_expiry" ON "attempt_counters" USING btree ("ex
 CREATE INDEX "challenges_by_expiry" ON "challenges" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_by_session" ON "token_pairs" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "cash_entries_by_version" ON "cash_entries" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "cash_ups_by_version" ON "cash_ups" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "account_entries_by_version" ON "account_entries" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "account_reversals_by_version" ON "account_reversals" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "expenses_by_version" ON "expenses" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "cost_mirrors_by_version" ON "cost_mirrors" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "deliveries_by_version" ON "deliveries" USING btree ("store_id","version");--> statement-breakpoint
@@ -530,9 +653,12 @@ CREATE INDEX "delivery_cancellations_by_version" ON "delivery_cancellations" USI
 CREATE INDEX "movement_mirrors_by_version" ON "movement_mirrors" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "suppliers_by_version" ON "suppliers" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "customers_by_version" ON "customers" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "refund_excesses_by_version" ON "refund_excesses" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "sale_returns_by_version" ON "sale_returns" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "sale_returns_by_sale" ON "sale_returns" USING btree ("store_id","sale_id");--> statement-breakpoint
 CREATE INDEX "sale_voids_by_version" ON "sale_voids" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "sales_by_version" ON "sales" USING btree ("store_id","version");--> statement-breakpoint
-CREATE INDEX "set_aside_sales_by_version" ON "set_aside_sales" USING btree ("store_id","version");--> statement-breakpoint
+CREATE INDEX "set_aside_records_by_version" ON "set_aside_records" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "product_costs_by_version" ON "product_costs" USING btree ("store_id","version");--> statement-breakpoint
 CREATE INDEX "products_by_version" ON "products" USING btree ("store_id","version");--> statement-breakpoint
 CREATE UNIQUE INDEX "products_by_name" ON "products" USING btree ("store_id","folded_name") WHERE NOT "products"."deleted";--> statement-breakpoint

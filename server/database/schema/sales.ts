@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, check, date, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
-import type { PaymentMethod, Sale, SaleLine } from '@/domain/records/sale';
-import type { SaleDecision } from '@/domain/records/set-aside-sale';
+import type { Payment, PaymentMethod } from '@/domain/payments';
+import type { Sale, SaleLine } from '@/domain/records/sale';
+import type { ReturnFigures } from '@/domain/records/sale-return';
+import type { PaidRecord, SetAsideDecision } from '@/domain/records/set-aside';
+import type { ReturnLine } from '@/domain/returns';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import {
   createBigintColumn,
@@ -20,6 +23,7 @@ export const customers = pgTable(
     name: text('name').notNull(),
     phone: text('phone'),
     note: text('note'),
+    creditLimit: createBigintColumn('credit_limit'),
     archived: boolean('archived').notNull(),
   },
   (table) => createRecordIndexes('customers', table),
@@ -45,6 +49,8 @@ export const sales = pgTable(
     total: createBigintColumn('total').notNull(),
     vatRatePct: createDecimalColumn('vat_rate_pct').notNull(),
     paymentMethod: text('payment_method').$type<PaymentMethod>().notNull(),
+    payments: json('payments').$type<Payment[]>(),
+    changeKept: createBigintColumn('change_kept').notNull(),
     tendered: createBigintColumn('tendered').notNull(),
     change: createBigintColumn('change').notNull(),
     loyaltyEarnPer: createBigintColumn('loyalty_earn_per').notNull(),
@@ -65,19 +71,54 @@ export const saleVoids = pgTable(
     ...createRecordColumns(),
     reason: text('reason').notNull(),
     businessDay: date('business_day').notNull(),
+    refunds: json('refunds').$type<Payment[]>().notNull(),
+    returns: json('returns').$type<ReturnFigures[]>().notNull(),
     backdatedProductIds: uuid('backdated_product_ids').array().notNull(),
     sale: json('sale').$type<Sale>().notNull(),
   },
   (table) => createRecordIndexes('sale_voids', table),
 );
 
-export const setAsideSales = pgTable(
-  'set_aside_sales',
+export const setAsideRecords = pgTable(
+  'set_aside_records',
   {
     ...createEditableRecordColumns(),
     reason: text('reason').$type<RefusalReason>().notNull(),
-    decision: text('decision').$type<SaleDecision>(),
+    decision: text('decision').$type<SetAsideDecision>(),
+    record: json('record').$type<PaidRecord>().notNull(),
+  },
+  (table) => createRecordIndexes('set_aside_records', table),
+);
+
+export const saleReturns = pgTable(
+  'sale_returns',
+  {
+    ...createRecordColumns(),
+    saleId: uuid('sale_id').notNull(),
+    businessDay: date('business_day').notNull(),
+    total: createBigintColumn('total').notNull(),
+    pointsDelta: createBigintColumn('points_delta').notNull(),
+    note: text('note'),
+    refunds: json('refunds').$type<Payment[]>().notNull(),
+    lines: json('lines').$type<ReturnLine[]>().notNull(),
     sale: json('sale').$type<Sale>().notNull(),
   },
-  (table) => createRecordIndexes('set_aside_sales', table),
+  (table) => [
+    ...createRecordIndexes('sale_returns', table),
+    index('sale_returns_by_sale').on(table.storeId, table.saleId),
+  ],
+);
+
+export const refundExcesses = pgTable(
+  'refund_excesses',
+  {
+    ...createEditableRecordColumns(),
+    saleId: uuid('sale_id').notNull(),
+    number: text('number').notNull(),
+    businessDay: date('business_day').notNull(),
+    total: createBigintColumn('total').notNull(),
+    isReviewed: boolean('is_reviewed').notNull(),
+    payments: json('payments').$type<Payment[]>().notNull(),
+  },
+  (table) => createRecordIndexes('refund_excesses', table),
 );

@@ -13,6 +13,7 @@ import {
 } from 'drizzle-orm/pg-core';
 
 import type { CurrencyCode } from '@/domain/currencies';
+import type { Pack } from '@/domain/packs';
 import type { AdjustmentCause } from '@/domain/records/stock-adjustment';
 import type { CountLine } from '@/domain/records/stock-count';
 import type { MovementReason } from '@/domain/sync/effects';
@@ -38,6 +39,8 @@ export const products = pgTable(
     priceCurrency: text('price_currency').$type<CurrencyCode>().notNull(),
     lowStockThreshold: integer('low_stock_threshold'),
     vatExempt: boolean('vat_exempt').notNull(),
+    tracksStock: boolean('tracks_stock').notNull(),
+    packs: json('packs').$type<Pack[]>().notNull(),
     archived: boolean('archived').notNull(),
   },
   (table) => [

@@ -46,6 +46,7 @@ export const stores = pgTable(
     phone: text('phone'),
     address: text('address'),
     taxNumber: text('tax_number'),
+    wallets: json('wallets').$type<string[]>().notNull(),
     receiptFooter: text('receipt_footer'),
   },
   (table) => [

@@ -1,0 +1,1 @@
+export { CashUpScreen as default } from '@/components/cash/cash-up-screen';

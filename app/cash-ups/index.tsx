@@ -1,0 +1,1 @@
+export { CashUpsScreen as default } from '@/components/cash/cash-ups-screen';

@@ -1,0 +1,1 @@
+export { AccountEntryScreen as default } from '@/components/credit/account-entry-screen';

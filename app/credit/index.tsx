@@ -1,0 +1,1 @@
+export { CreditBookScreen as default } from '@/components/credit/credit-book-screen';

@@ -1,0 +1,1 @@
+export { CreateReturnScreen as default } from '@/components/sales/return-screens';
