@@ -20,6 +20,8 @@ export const LIMITS = {
   noteLength: 500,
   minPasswordLength: 8,
   passwordLength: 200,
+  importRowCount: 20_000,
+  importFileBytes: 20 * 1024 * 1024,
   pushChangeCount: 500,
   pushBodyBytes: 4 * 1024 * 1024,
   pullRecordCount: 500,

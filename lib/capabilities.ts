@@ -2,6 +2,7 @@ import type { AlertPush } from '@/domain/records/stock-alert';
 import type { ReportProgress } from '@/lib/chunks';
 import type { DatabaseFiles } from '@/lib/database/driver';
 import type { PrintDocument } from '@/lib/documents/print-document';
+import type { SpreadsheetResult } from '@/lib/import/sheet';
 import type { Report } from '@/lib/reports/report';
 
 export type Unsubscribe = () => void;
@@ -75,8 +76,11 @@ export type ServiceCapabilities = {
   scryptCost: number;
 };
 
+export type PickedFile = { name: string; size: number; readSpreadsheet: () => Promise<SpreadsheetResult> };
+
 /** Each function also resolves when the user cancels, so a caller never reports that something was sent. */
 export type Documents = {
+  pickFile: () => Promise<PickedFile | null>;
   printDocument: (document: PrintDocument) => Promise<void>;
   sharePdf: (document: PrintDocument) => Promise<void>;
   shareWorkbook: (report: Report, reportProgress: ReportProgress) => Promise<void>;

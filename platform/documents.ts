@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -17,6 +18,21 @@ function prepareExportFile(fileName: string): File {
 
 export function createDocuments(): Documents {
   return {
+    async pickFile() {
+      // Any type is offered, because Android gives CSV files half a dozen different ones.
+      const asset = (await getDocumentAsync()).assets?.[0];
+      if (!asset) return null;
+      const cachedCopy = new File(asset.uri);
+      return {
+        name: asset.name,
+        size: cachedCopy.size,
+        async readSpreadsheet() {
+          const bytes = await cachedCopy.bytes();
+          cachedCopy.delete();
+          return (await import('@/lib/import/read-spreadsheet')).readSpreadsheet(bytes);
+        },
+      };
+    },
     async printDocument(document) {
       try {
         await printAsync({ html: renderHtml(document), ...getPageSize(document) });

@@ -1,3 +1,4 @@
+import { getDocumentAsync } from 'expo-document-picker';
 import { proxy } from 'comlink';
 
 import type { Documents } from '@/lib/capabilities';
@@ -43,6 +44,18 @@ export function createDocuments(): Documents {
   const pdfWorker = createWorkerClient<PdfWorkerApi>('pdf-worker');
   const excelWorker = createWorkerClient<ExcelWorkerApi>('excel-worker');
   return {
+    async pickFile() {
+      const file = (await getDocumentAsync({ base64: false })).assets?.[0]?.file;
+      if (!file) return null;
+      return {
+        name: file.name,
+        size: file.size,
+        readSpreadsheet: () =>
+          excelWorker.callWorker(async (api) =>
+            api.readSpreadsheet(new Uint8Array(await file.arrayBuffer())),
+          ),
+      };
+    },
     printDocument: async (printDocument) => printHtml(renderHtml(printDocument)),
     async sharePdf(printDocument) {
       const blob = await pdfWorker.callWorker((api) => api.renderPdf(printDocument));

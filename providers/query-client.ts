@@ -9,6 +9,7 @@ export const QUERY_KEYS = {
   unsyncedOnDevice: ['unsynced-on-device'],
   account: ['account'],
   biometrics: ['biometrics'],
+  importPreview: ['import-preview'],
   storeSession: ['store-session'],
   storeData: ['store-data'],
 };

@@ -1,23 +1,18 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Amount, Text } from '@/components/ui/text';
 import type { Hue } from '@/constants/colors';
 import type { ActivityAction } from '@/domain/records/activity';
-import { useFormatter } from '@/hooks/use-formatter';
+import type { Role } from '@/domain/records/team';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useRecordLink } from '@/hooks/use-record-link';
-import { useStoreQuery } from '@/hooks/use-store-query';
-import { getRoleName, joinDetails } from '@/lib/format';
+import { describeRoleChange, formatActivityValue } from '@/lib/activity-text';
+import { joinDetails } from '@/lib/format';
 import type { LogEntry } from '@/services/store/activity-log';
-import { listRoles } from '@/services/team/team';
 
-/** Values are money unless `formatName` says otherwise. */
-const PRESENTATIONS: Record<
-  ActivityAction,
-  { icon: IconName; hue: Hue; formatName?: 'formatDelta' | 'formatPercentage' }
-> = {
+const BADGES: Record<ActivityAction, { icon: IconName; hue: Hue }> = {
   sale_completed: { icon: 'cart', hue: 'blue' },
   sale_voided: { icon: 'undo', hue: 'red' },
   goods_returned: { icon: 'keyboard-return', hue: 'orange' },
@@ -33,14 +28,14 @@ const PRESENTATIONS: Record<
   product_created: { icon: 'package-variant-plus', hue: 'blue' },
   product_deleted: { icon: 'delete', hue: 'red' },
   product_archived: { icon: 'archive', hue: 'slate' },
-  stock_adjusted: { icon: 'pencil', hue: 'slate', formatName: 'formatDelta' },
+  stock_adjusted: { icon: 'pencil', hue: 'slate' },
   delivery_received: { icon: 'truck', hue: 'orange' },
   delivery_cancelled: { icon: 'undo', hue: 'red' },
   count_validated: { icon: 'clipboard-check', hue: 'green' },
   expense_created: { icon: 'wallet', hue: 'orange' },
   expense_changed: { icon: 'wallet', hue: 'yellow' },
   expense_deleted: { icon: 'delete', hue: 'red' },
-  vat_rate_changed: { icon: 'percent', hue: 'yellow', formatName: 'formatPercentage' },
+  vat_rate_changed: { icon: 'percent', hue: 'yellow' },
   sale_accepted: { icon: 'cart-check', hue: 'green' },
   sale_dismissed: { icon: 'cart-remove', hue: 'red' },
   member_invited: { icon: 'email-fast', hue: 'violet' },
@@ -51,37 +46,26 @@ const PRESENTATIONS: Record<
   member_reactivated: { icon: 'account-check', hue: 'green' },
   member_left: { icon: 'account-remove', hue: 'slate' },
   recovery_code_issued: { icon: 'lifebuoy', hue: 'orange' },
-  role_created: { icon: 'shield-plus', hue: 'violet', formatName: 'formatPercentage' },
-  role_changed: { icon: 'shield-edit', hue: 'violet', formatName: 'formatPercentage' },
+  role_created: { icon: 'shield-plus', hue: 'violet' },
+  role_changed: { icon: 'shield-edit', hue: 'violet' },
 };
 
-function RoleDetails({ roleId, granted = [], revoked = [] }: NonNullable<LogEntry['details']>): ReactNode {
-  const { t } = useTranslation();
-  const role = useStoreQuery(listRoles).data?.find(({ id }) => id === roleId);
-  const text = joinDetails([
-    role && t('activity.role', { role: getRoleName(role, t) }),
-    ...granted.map((permission) => `+ ${t(`team.permissions.${permission}`)}`),
-    ...revoked.map((permission) => `− ${t(`team.permissions.${permission}`)}`),
-  ]);
-  return <Text variant="hint">{text}</Text>;
-}
-
-export function ActivityRow({ entry }: { entry: LogEntry }): ReactNode {
-  const { t } = useTranslation();
-  const formatter = useFormatter();
-  const { icon, hue, formatName = 'formatMoney' } = PRESENTATIONS[entry.action];
-  const formatValue = formatter[formatName];
-  const { oldValue, newValue, note, details } = entry;
+export function ActivityRow({ entry, roles }: { entry: LogEntry; roles: Role[] }): ReactNode {
+  const localizer = useLocalizer();
+  const { t, formatShortDateTime } = localizer;
+  const oldValue = formatActivityValue(entry.action, entry.oldValue, localizer);
+  const newValue = formatActivityValue(entry.action, entry.newValue, localizer);
+  const note = entry.details ? describeRoleChange(entry.details, roles, t) : entry.note;
   return (
     <ListRow
-      badge={{ icon, hue }}
+      badge={BADGES[entry.action]}
       title={joinDetails([t(`activity.actions.${entry.action}`), entry.summary])}
-      detail={joinDetails([entry.userName, formatter.formatShortDateTime(entry.at)])}
+      detail={joinDetails([entry.userName, formatShortDateTime(entry.at)])}
       onPress={useRecordLink({ type: entry.entityType, id: entry.entityId })}
-      footer={details ? <RoleDetails {...details} /> : note !== null && <Text variant="hint">{note}</Text>}
+      footer={note !== null && <Text variant="hint">{note}</Text>}
     >
-      {oldValue !== null && <Amount color="secondaryText">{formatValue(oldValue)}</Amount>}
-      {newValue !== null && <Amount>{(oldValue === null ? '' : '→ ') + formatValue(newValue)}</Amount>}
+      {oldValue !== null && <Amount color="secondaryText">{oldValue}</Amount>}
+      {newValue !== null && <Amount>{(oldValue === null ? '' : '→ ') + newValue}</Amount>}
     </ListRow>
   );
 }

@@ -9,19 +9,21 @@ import { FilterChip } from '@/components/ui/filter-chip';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ACTIVITY_ACTIONS, type ActivityAction } from '@/domain/records/activity';
-import { usePagedQuery } from '@/hooks/use-store-query';
+import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
 import { listActivity } from '@/services/store/activity-log';
+import { listRoles } from '@/services/team/team';
 
 export function ActivityScreen(): ReactNode {
   const { t } = useTranslation();
   const [userId, setUserId] = useState<string | null>(null);
   const [action, setAction] = useState<ActivityAction | null>(null);
+  const roles = useStoreQuery(listRoles).data ?? [];
   const actionOptions = ACTIVITY_ACTIONS.map((value) => ({ value, label: t(`activity.actions.${value}`) }));
   return (
     <Screen title={t('activity.title')}>
       <PagedList
         query={usePagedQuery(listActivity, { userId, action })}
-        renderItem={(entry) => <ActivityRow entry={entry} />}
+        renderItem={(entry) => <ActivityRow entry={entry} roles={roles} />}
         emptyState={{ icon: 'history', text: t('activity.empty') }}
         header={
           <>

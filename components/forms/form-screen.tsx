@@ -17,6 +17,8 @@ type FormActionsProps<Values extends FormikValues> = {
   submitLabel?: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** Shown above the buttons. */
+  notice?: ReactNode;
 };
 
 type FormContainerProps<Values extends FormikValues> = FormActionsProps<Values> & {
@@ -27,11 +29,12 @@ type FormContainerProps<Values extends FormikValues> = FormActionsProps<Values> 
 function FormActions<Values extends FormikValues>(
   props: FormActionsProps<Values> & { onCancel: () => void },
 ): ReactNode {
-  const { form, submitLabel, cancelLabel, isDestructive, onCancel } = props;
+  const { form, submitLabel, cancelLabel, isDestructive, notice, onCancel } = props;
   const { t } = useTranslation();
   return (
     <>
       <FormError />
+      {notice}
       <Row>
         <Button isFlexible variant="outlined" label={cancelLabel ?? t('common.cancel')} onPress={onCancel} />
         <Button

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AttentionCard } from '@/components/home/attention-card';
 import { FiguresCard } from '@/components/home/figures-card';
+import { FirstStepsCard } from '@/components/home/first-steps-card';
 import { GlanceCard } from '@/components/home/glance-card';
 import { HomeFrame } from '@/components/home/home-frame';
 import { MainTiles } from '@/components/home/main-tiles';
@@ -11,8 +12,6 @@ import { Shortcuts } from '@/components/home/shortcuts';
 import { RevenueChart } from '@/components/reports/revenue-chart';
 import { TopProducts } from '@/components/reports/top-products';
 import { HistoryNotice } from '@/components/sync/history-notice';
-import { Card } from '@/components/ui/card';
-import { EmptyState } from '@/components/ui/empty-state';
 import { resolvePeriod, type Period } from '@/domain/periods';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
@@ -33,11 +32,7 @@ export function HomeScreen(): ReactNode {
       <MainTiles />
       <HistoryNotice />
       {usePermission('manage_team') && <AttentionCard />}
-      {hasSales === false && isHistoryComplete && (
-        <Card>
-          <EmptyState icon="cart" text={t('home.noSales')} isCompact />
-        </Card>
-      )}
+      {hasSales === false && isHistoryComplete && <FirstStepsCard />}
       <GlanceCard />
       {canViewReports && hasSales && <RevenueChart range={range} />}
       {canViewReports && hasSales && <TopProducts range={range} />}

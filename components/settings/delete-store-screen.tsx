@@ -39,7 +39,7 @@ export function DeleteStoreScreen(): ReactNode {
           variant="outlined"
           icon="download"
           label={t('settings.exportFirst')}
-          onPress={() => router.navigate('/reports')}
+          onPress={() => router.push('/settings/export')}
         />
       </Card>
       <Card>

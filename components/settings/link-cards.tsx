@@ -43,7 +43,6 @@ export function StoreCard(): ReactNode {
   const { t } = useTranslation();
   const canEditSettings = usePermission('settings');
   const canManageTeam = usePermission('manage_team');
-  const isOwner = useIsOwner();
   if (!canEditSettings && !canManageTeam) return null;
   return (
     <Card title={t('settings.title')}>
@@ -74,6 +73,39 @@ export function StoreCard(): ReactNode {
           title={t('team.title')}
           detail={t('settings.teamHint')}
           onPress={() => router.push('/team')}
+        />
+      )}
+    </Card>
+  );
+}
+
+export function DataCard(): ReactNode {
+  const { t } = useTranslation();
+  const canImportProducts = usePermission('manage_products');
+  const canImportCustomers = usePermission('manage_customers');
+  const isOwner = useIsOwner();
+  if (!canImportProducts && !canImportCustomers) return null;
+  return (
+    <Card title={t('settings.data')}>
+      {canImportProducts && (
+        <LinkRow
+          badge={{ icon: 'file-upload', hue: 'green' }}
+          title={t('imports.titles.products')}
+          onPress={() => router.push('/import/products')}
+        />
+      )}
+      {canImportCustomers && (
+        <LinkRow
+          badge={{ icon: 'account-arrow-up', hue: 'violet' }}
+          title={t('imports.titles.customers')}
+          onPress={() => router.push('/import/customers')}
+        />
+      )}
+      {isOwner && (
+        <LinkRow
+          badge={{ icon: 'download', hue: 'blue' }}
+          title={t('fullExport.title')}
+          onPress={() => router.push('/settings/export')}
         />
       )}
       {isOwner && (

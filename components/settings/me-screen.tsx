@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AccountCard, StoreCard } from '@/components/settings/link-cards';
+import { AccountCard, DataCard, StoreCard } from '@/components/settings/link-cards';
 import { useSyncSummary } from '@/components/sync/sync-badge';
 import { SyncNowButton } from '@/components/sync/sync-now-button';
 import { Button } from '@/components/ui/button';
@@ -102,6 +102,7 @@ export function MeScreen(): ReactNode {
         <SyncNowButton />
       </Card>
       <DisplayCard />
+      <DataCard />
       <SignOutButton />
     </Screen>
   );

@@ -57,6 +57,10 @@ export const STORE_ROUTES: Record<string, AccessRequirement> = {
   'cash-ups/index': ['sell', 'view_reports'],
   'cash-ups/[cashUpId]': ['sell', 'view_reports'],
   'settings/wallets': ['settings'],
+  'import/products': ['manage_products'],
+  'import/common-goods': ['manage_products'],
+  'import/customers': ['manage_customers'],
+  'settings/export': 'owner',
   'settings/store': ['settings'],
   'settings/loyalty': ['settings'],
 };

@@ -12,7 +12,10 @@ import deliveries from '@/locales/en/deliveries.json';
 import errors from '@/locales/en/errors.json';
 import expenses from '@/locales/en/expenses.json';
 import figures from '@/locales/en/figures.json';
+import fullExport from '@/locales/en/fullExport.json';
+import goods from '@/locales/en/goods.json';
 import home from '@/locales/en/home.json';
+import imports from '@/locales/en/imports.json';
 import lock from '@/locales/en/lock.json';
 import packs from '@/locales/en/packs.json';
 import payments from '@/locales/en/payments.json';
@@ -49,7 +52,10 @@ export const en = {
   errors,
   expenses,
   figures,
+  fullExport,
+  goods,
   home,
+  imports,
   lock,
   packs,
   payments,

@@ -13,7 +13,10 @@ import deliveries from '@/locales/fr/deliveries.json';
 import errors from '@/locales/fr/errors.json';
 import expenses from '@/locales/fr/expenses.json';
 import figures from '@/locales/fr/figures.json';
+import fullExport from '@/locales/fr/fullExport.json';
+import goods from '@/locales/fr/goods.json';
 import home from '@/locales/fr/home.json';
+import imports from '@/locales/fr/imports.json';
 import lock from '@/locales/fr/lock.json';
 import packs from '@/locales/fr/packs.json';
 import payments from '@/locales/fr/payments.json';
@@ -50,7 +53,10 @@ export const fr: typeof en = {
   errors,
   expenses,
   figures,
+  fullExport,
+  goods,
   home,
+  imports,
   lock,
   packs,
   payments,

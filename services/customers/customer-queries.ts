@@ -5,7 +5,7 @@ import { isPhoneLike } from '@/domain/phone';
 import type { Customer } from '@/domain/records/customer';
 import type { Ledger } from '@/domain/sync/balances';
 import { customers } from '@/lib/database/schema/sales';
-import { FIRST_ROW, matchSearchText, type Page } from '@/lib/database/search';
+import { ALL_ROWS, FIRST_ROW, matchSearchText, type Page } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
 import { countByArchiveState, type ArchiveCounts } from '@/services/records/archive-counts';
 
@@ -72,4 +72,8 @@ export async function findCustomerByPhone(
   const condition = and(eq(customers.phone, phone), sql`${customers.id} IS NOT ${excludedId}`);
   const [customer] = await selectCustomers(context, condition, FIRST_ROW);
   return customer ?? null;
+}
+
+export function listAllCustomers(context: StoreContext): Promise<CustomerDetail[]> {
+  return selectCustomers(context, undefined, ALL_ROWS);
 }

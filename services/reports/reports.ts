@@ -47,9 +47,9 @@ export async function listReportKinds(context: StoreContext): Promise<ReportKind
   return REPORT_KINDS.filter((kind) => isUsed[kind] !== false);
 }
 
-async function listCompletenessNotes(
+export async function listCompletenessNotes(
   context: StoreContext,
-  { range, localizer }: ReportRequest,
+  { range, localizer }: Pick<ReportRequest, 'range' | 'localizer'>,
 ): Promise<string[]> {
   const { t, formatDay, formatPercentage } = localizer;
   // A period that includes today has not ended, so a till is behind only if it has not synced today.

@@ -1,0 +1,1 @@
+export { CommonGoodsScreen as default } from '@/components/import/common-goods-screen';

@@ -1,0 +1,1 @@
+export { ImportProductsScreen as default } from '@/components/import/import-screen';
