@@ -64,7 +64,7 @@ module.exports = defineConfig([
   { files: ['**/*.js', 'test/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
     files: ['**/*.{ts,tsx}'],
-    ignores: ['test/**'],
+    ignores: ['test/**', 'bench/peers/**'],
     languageOptions: { parser: typescript.parser, parserOptions: { project: './tsconfig.json' } },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
@@ -82,5 +82,7 @@ module.exports = defineConfig([
     files: ['**/database/**/columns.ts'],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },
   },
+  // The peers' packages are not part of the root install.
+  { files: ['bench/peers/**'], rules: { 'import/no-unresolved': 'off' } },
   ...layerRules,
 ]);

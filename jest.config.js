@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@shopify/flash-list',
   '@noble',
+  '@exodus',
   'gifted-charts-core',
   'uuid',
 ];

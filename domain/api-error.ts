@@ -17,6 +17,7 @@ export const API_ERROR_STATUSES = {
   owns_store: 409,
   member_of_other_store: 409,
   device_not_registered: 409,
+  server_restored: 409,
   token_superseded: 409,
   challenge_expired: 410,
   store_deleted: 410,

@@ -24,6 +24,6 @@ export const LIMITS = {
   importFileBytes: 20 * 1024 * 1024,
   pushChangeCount: 500,
   pushBodyBytes: 4 * 1024 * 1024,
-  pullRecordCount: 500,
+  pullRecordCount: 2000,
   pullWaitSeconds: 55,
 } as const;

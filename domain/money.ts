@@ -16,6 +16,8 @@ export function sumValues(values: number[]): number {
 
 /** `value × numerator / denominator` for non-negative integers, exact and rounded half up. */
 export function multiplyByRatio(value: number, numerator: number, denominator: number): number {
+  const dividend = value * numerator * 2 + denominator;
+  if (Number.isSafeInteger(dividend)) return (dividend - (dividend % (denominator * 2))) / (denominator * 2);
   const divisor = BigInt(denominator);
   return Number((BigInt(value) * BigInt(numerator) * 2n + divisor) / (divisor * 2n));
 }

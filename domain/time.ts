@@ -44,8 +44,15 @@ export function getLocalDateTime(at: Timestamp, timeZone: string): string {
   return `${parts.year}-${parts.month}-${parts.day}T${hour}:${parts.minute}`;
 }
 
+const QUARTER_HOUR_MS = 900_000;
+
+let latestDay = { key: '', day: '' };
+
 export function getBusinessDay(at: Timestamp, timeZone: string): BusinessDay {
-  return getLocalDateTime(at, timeZone).slice(0, 10);
+  // Every zone's midnight falls on a quarter of an hour, and a batch holds many sales of the same quarter.
+  const key = `${timeZone} ${Math.floor(Date.parse(at) / QUARTER_HOUR_MS)}`;
+  if (key !== latestDay.key) latestDay = { key, day: getLocalDateTime(at, timeZone).slice(0, 10) };
+  return latestDay.day;
 }
 
 /** The instant at which the clocks of `timeZone` show `localDateTime`. */

@@ -33,6 +33,7 @@ const environmentSchema = z.object({
   SMS_PER_NUMBER_PER_DAY: z.coerce.number().int().positive().default(10),
   SMS_PER_DAY: z.coerce.number().int().positive().default(1000),
   AUTH_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(300),
+  SYNC_REQUESTS_PER_MINUTE: z.coerce.number().int().positive().default(3000),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

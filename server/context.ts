@@ -1,3 +1,5 @@
+import type AsyncLock from 'async-lock';
+
 import type { PushSender } from '@/server/alerts/push-sender';
 import type { ServerConfig } from '@/server/config';
 import type { Database } from '@/server/database/connection';
@@ -19,5 +21,7 @@ export type ServerDependencies = {
 export type ServerContext = ServerDependencies & {
   database: Database;
   storeEvents: StoreEvents;
+  /** Runs the tasks that share a key one at a time, within this process. */
+  queues: AsyncLock;
   logError: (error: unknown) => void;
 };

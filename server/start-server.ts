@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import { drizzle } from 'drizzle-orm/node-postgres';
 
 import type { ServerContext, ServerDependencies } from '@/server/context';
@@ -6,10 +7,14 @@ import { registerAccountRoutes } from '@/server/http/account-routes';
 import type { App } from '@/server/http/app-type';
 import { buildApp } from '@/server/http/build-app';
 import { logError } from '@/server/http/error-handler';
+import { addRequestLimits } from '@/server/http/request-limits';
 import { addSessionHook } from '@/server/http/session-hook';
 import { serveWebApp } from '@/server/http/web-app';
 import { registerSyncRoutes } from '@/server/sync/routes';
 import { connectStoreEvents } from '@/server/sync/store-events';
+
+/** Requests get this long to finish. A connection that sends nothing would otherwise keep the process alive. */
+const SHUTDOWN_GRACE_MS = 5000;
 
 export type ServerOptions = ServerDependencies & {
   /** The exported web app. Without it, only the API is served. */
@@ -29,6 +34,7 @@ export async function startServer({ webDirectory, ...dependencies }: ServerOptio
     ...dependencies,
     database: drizzle(pool),
     storeEvents,
+    queues: new AsyncLock(),
     logError: (error) => logError(app.log, error),
   };
   app.addHook('onClose', async () => {
@@ -45,13 +51,20 @@ export async function startServer({ webDirectory, ...dependencies }: ServerOptio
     });
     api.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
     addSessionHook(api, context);
+    addRequestLimits(api);
     registerAccountRoutes(api, context);
     registerSyncRoutes(api, context);
   });
   if (webDirectory) await app.register(serveWebApp, { webDirectory });
 
+  async function close(): Promise<void> {
+    const timer = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await app.close();
+    clearTimeout(timer);
+  }
+
   try {
-    return { url: await app.listen({ host: config.HOST, port: config.PORT }), close: () => app.close() };
+    return { url: await app.listen({ host: config.HOST, port: config.PORT }), close };
   } catch (error) {
     await app.close();
     throw error;

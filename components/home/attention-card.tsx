@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { LinkRow } from '@/components/ui/list-row';
@@ -12,10 +13,11 @@ import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
 import { describeTill, joinDetails } from '@/lib/format';
 import { useConfirmation } from '@/providers/confirmation-provider';
-import { useStoreSession } from '@/providers/store-provider';
+import { useStoreSession, useWorkspace } from '@/providers/store-provider';
 import { listUnreviewedExcesses, markExcessReviewed } from '@/services/sales/returns';
 import { countUndecidedRecords } from '@/services/sales/set-aside';
 import { listMembers } from '@/services/store/members';
+import { dismissRestoreNotice } from '@/services/store/store-settings';
 import { listTillsUnsyncedSince, retireTill, type NamedTill } from '@/services/store/tills';
 
 /** A till that synced neither today nor yesterday is listed. */
@@ -72,7 +74,31 @@ function ExcessRow({ excess }: { excess: RefundExcess }): ReactNode {
   );
 }
 
-/** Sales that were set aside, refunds paid twice and tills that have stopped syncing. */
+function RestoreRow(): ReactNode {
+  const { t } = useTranslation();
+  const { context } = useStoreSession();
+  const askConfirmation = useConfirmation();
+  const dismissal = useAction(async () => {
+    await dismissRestoreNotice(context);
+    router.push('/team');
+  });
+  const confirmation = {
+    title: t('home.restored'),
+    message: t('home.restoredMessage'),
+    cancelLabel: t('common.close'),
+    confirmLabel: t('home.checkTeam'),
+    onConfirm: dismissal.run,
+  };
+  return (
+    <LinkRow
+      badge={{ icon: 'backup-restore', hue: 'red' }}
+      title={t('home.restored')}
+      detail={t('home.checkTeam')}
+      onPress={() => askConfirmation(confirmation)}
+    />
+  );
+}
+
 export function AttentionCard(): ReactNode {
   const { t } = useLocalizer();
   const undecidedCount = useStoreQuery(countUndecidedRecords).data ?? 0;
@@ -82,9 +108,11 @@ export function AttentionCard(): ReactNode {
   const excesses = isOwner ? unreviewedExcesses : [];
   const silentTills =
     useStoreQuery(listTillsUnsyncedSince, shiftDay(useToday(), -SILENT_DAY_COUNT)).data ?? [];
-  if (!hasUndecidedSales && excesses.length + silentTills.length === 0) return null;
+  const wasRestored = useWorkspace().store.wasRestored && isOwner;
+  if (!wasRestored && !hasUndecidedSales && excesses.length + silentTills.length === 0) return null;
   return (
     <Card title={t('home.attention')}>
+      {wasRestored && <RestoreRow />}
       {hasUndecidedSales && (
         <LinkRow
           badge={{ icon: 'cart-remove', hue: 'red' }}

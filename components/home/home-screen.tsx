@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { AttentionCard } from '@/components/home/attention-card';
 import { FiguresCard } from '@/components/home/figures-card';
@@ -11,6 +10,7 @@ import { OwnSalesCard } from '@/components/home/own-sales-card';
 import { Shortcuts } from '@/components/home/shortcuts';
 import { RevenueChart } from '@/components/reports/revenue-chart';
 import { TopProducts } from '@/components/reports/top-products';
+import { ClockNotice } from '@/components/sync/clock-notice';
 import { HistoryNotice } from '@/components/sync/history-notice';
 import { resolvePeriod, type Period } from '@/domain/periods';
 import { usePermission } from '@/hooks/use-permission';
@@ -20,7 +20,6 @@ import { hasAnyRecord } from '@/services/store/store-settings';
 import { getSyncProgress } from '@/services/sync/device-state';
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
   const canViewReports = usePermission('view_reports');
   const [period, setPeriod] = useState<Period>('today');
   const range = resolvePeriod(period, useToday());
@@ -30,6 +29,7 @@ export function HomeScreen(): ReactNode {
     <HomeFrame>
       {canViewReports ? <FiguresCard period={period} onChangePeriod={setPeriod} /> : <OwnSalesCard />}
       <MainTiles />
+      <ClockNotice />
       <HistoryNotice />
       {usePermission('manage_team') && <AttentionCard />}
       {hasSales === false && isHistoryComplete && <FirstStepsCard />}

@@ -60,7 +60,15 @@ function UnsyncedRow({ change }: { change: UnsyncedChange }): ReactNode {
       title={t(`sync.kinds.${change.kind}`)}
       detail={joinDetails([change.subjectName, formatShortDateTime(change.at)])}
       onPress={useRecordLink(change.subject)}
-      footer={state === 'error' && <RefusalActions change={change} />}
+      footer={
+        state === 'error' ? (
+          <RefusalActions change={change} />
+        ) : (
+          change.awaitedName !== null && (
+            <Text variant="hint">{t('sync.awaitsSignIn', { name: change.awaitedName })}</Text>
+          )
+        )
+      }
     >
       {change.amount !== null && <Amount>{formatMoney(change.amount)}</Amount>}
       <SyncStatePill state={state} />

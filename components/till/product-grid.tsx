@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { CategoryChips } from '@/components/products/category-chips';
 import { ProductSearchBar } from '@/components/products/product-search-bar';
+import { ClockNotice } from '@/components/sync/clock-notice';
 import { ParkedCartsButton } from '@/components/till/parked-carts';
 import { ProductTile } from '@/components/till/product-tile';
 import { Column } from '@/components/ui/layout';
@@ -66,6 +67,7 @@ export function ProductGrid(props: ProductGridProps): ReactNode {
   return (
     <Column isFlexible>
       <Column gap="xs" style={styles.filters}>
+        <ClockNotice />
         <ParkedCartsButton />
         <ProductSearchBar value={search} onChange={setSearch} onScan={handleScan} />
         {search === '' && <CategoryChips value={category} onChange={setCategory} />}

@@ -24,7 +24,7 @@ import { voidSaleChange } from '@/domain/records/sale-void';
 import { decideSetAsideChange } from '@/domain/records/set-aside';
 import { createStockAdjustmentChange } from '@/domain/records/stock-adjustment';
 import { validateCountChange } from '@/domain/records/stock-count';
-import { updateStoreChange } from '@/domain/records/store';
+import { dismissRestoreNoticeChange, reportRestoreChange, updateStoreChange } from '@/domain/records/store';
 import { createSupplierChange, deleteSupplierChange, updateSupplierChange } from '@/domain/records/supplier';
 import {
   assignRoleChange,
@@ -71,6 +71,8 @@ export const CHANGE_DEFINITIONS = {
   put_cash_in: putCashInChange,
   take_cash_out: takeCashOutChange,
   close_cash_up: closeCashUpChange,
+  report_restore: reportRestoreChange,
+  dismiss_restore_notice: dismissRestoreNoticeChange,
 };
 
 export type ChangeKind = keyof typeof CHANGE_DEFINITIONS;

@@ -21,7 +21,7 @@ type LineFigures = Pick<ProductTotal, 'lineCount' | 'qty' | 'revenue' | 'vat'> &
 export function listLineMovements(
   lines: SaleLine[],
   sign: 1 | -1,
-  source: Pick<StockMovement, 'at' | 'refId' | 'reason'>,
+  { at, refId, reason }: Pick<StockMovement, 'at' | 'refId' | 'reason'>,
 ): StockMovement[] {
   const quantities = new Map<string, number>();
   for (const line of lines) {
@@ -29,8 +29,10 @@ export function listLineMovements(
       quantities.set(line.productId, (quantities.get(line.productId) ?? 0) + getBaseQuantity(line));
   }
   return [...quantities].map(([productId, qty]) => ({
-    ...source,
     productId,
+    at,
+    refId,
+    reason,
     delta: sign * qty,
     counted: null,
   }));

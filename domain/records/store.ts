@@ -41,7 +41,8 @@ export const storeFieldsSchema = storeSetupSchema.extend({
 
 export type StoreSetup = z.infer<typeof storeSetupSchema>;
 export type StoreFields = z.infer<typeof storeFieldsSchema>;
-export type Store = EditableRecord & StoreFields;
+/** `wasRestored` asks the owner to check the team, whose latest changes a restored backup may lack. */
+export type Store = EditableRecord & StoreFields & { wasRestored: boolean };
 
 export const DEFAULT_LOW_STOCK = 5;
 
@@ -81,4 +82,16 @@ export const updateStoreChange = defineUpdate({
       { oldValue: previous.vatRatePct, newValue: store.vatRatePct },
     );
   },
+});
+
+export const reportRestoreChange = defineUpdate({
+  recordType: 'store',
+  fieldsSchema: z.strictObject({ wasRestored: z.literal(true) }),
+  permissions: 'every_member',
+});
+
+export const dismissRestoreNoticeChange = defineUpdate({
+  recordType: 'store',
+  fieldsSchema: z.strictObject({ wasRestored: z.literal(false) }),
+  permissions: 'owner',
 });

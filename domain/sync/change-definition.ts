@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { Permission } from '@/domain/permissions';
 import type { ActivityDescription } from '@/domain/records/activity';
 import type { EditableRecordType, RecordMap, RecordType } from '@/domain/records/record-types';
 import { idSchema } from '@/domain/schemas';
 import { mergeFields } from '@/domain/sync/field-merge';
 import { createBaseRecord, type RecordFields } from '@/domain/sync/record';
 import { RefusalError } from '@/domain/sync/refusal';
+import type { AccessRequirement } from '@/domain/team-rules';
 import type { Timestamp } from '@/domain/time';
 
 export type RecordKey<Type extends RecordType = RecordType> = { type: Type; id: string };
@@ -29,8 +29,7 @@ export type ChangeDefinition<Type extends RecordType = RecordType, Data = unknow
   recordType: Type;
   operation: 'create' | 'update';
   schema: z.ZodType<Data>;
-  /** The author needs any one of these. */
-  permissions: Permission[] | 'owner';
+  permissions: AccessRequirement;
   /** Money changed hands: the change cannot be discarded, and any member's session may send it. */
   isPayment: boolean;
   getRecordId(change: { id: string; data: Data }): string;
@@ -53,7 +52,7 @@ export function requireRecord<Type extends RecordType>(
 export function defineCreate<Type extends RecordType, Data>(options: {
   recordType: Type;
   schema: z.ZodType<Data>;
-  permissions: Permission[] | 'owner';
+  permissions: AccessRequirement;
   isPayment?: boolean;
   /** Defaults to the change's id. A derived id makes two devices' changes create one record. */
   getRecordId?: (data: Data) => string;
@@ -91,7 +90,7 @@ export function defineUpdate<
   recordType: Type;
   fieldsSchema: z.ZodType<Fields>;
   getReference?: (fields: Fields) => RecordKey;
-  permissions: Permission[] | 'owner';
+  permissions: AccessRequirement;
   describeActivity?: (record: RecordMap[Type], previous: RecordMap[Type]) => ActivityDescription | null;
 }): ChangeDefinition<Type, UpdateData<Fields>> {
   return {

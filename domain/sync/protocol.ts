@@ -9,9 +9,16 @@ import { REFUSAL_REASONS } from '@/domain/sync/refusal';
 /** Incremented when an older app could misread a pull. The server then answers it with 426. */
 export const PROTOCOL_VERSION = 1;
 
+export const DEFAULT_PAGE_SIZE = 500;
+
 export const syncQuerySchema = z.object({
   storeId: idSchema,
   deviceId: idSchema,
+  /** The latest `checkpoint` of a push and of a pull that the device received, separated by a dot. */
+  seen: z
+    .string()
+    .regex(/^([0-9a-z]{1,10}-[0-9a-z]{1,10})?(\.([0-9a-z]{1,10}-[0-9a-z]{1,10})?)?$/)
+    .default(''),
   protocol: z.coerce.number().int().default(PROTOCOL_VERSION),
 });
 
@@ -41,14 +48,17 @@ const refusalSchema = z.object({
 
 export const pushResponseSchema = z.object({
   outcomes: z.array(z.union([acknowledgementSchema, refusalSchema])),
+  checkpoint: z.string(),
   serverTime: timestampSchema,
 });
 
 export const pullQuerySchema = syncQuerySchema.extend({
   since: z.string().max(1000).default(''),
-  limit: z.coerce.number().int().min(1).max(LIMITS.pullRecordCount).default(LIMITS.pullRecordCount),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pullRecordCount).default(DEFAULT_PAGE_SIZE),
   /** Comma-separated groups that the device has dropped, and whose position in `since` no longer counts. */
   dropped: z.string().max(200).default(''),
+  /** Also returns the sales that this device pushed, which are otherwise left out. */
+  echo: z.stringbool().default(false),
   /** Seconds to hold an empty pull. */
   wait: z.coerce.number().int().min(0).max(LIMITS.pullWaitSeconds).default(0),
 });
@@ -73,6 +83,7 @@ export const pullResponseSchema = z.object({
   hasMore: z.boolean(),
   /** An estimate of the share of history delivered so far. */
   historyPct: z.int().min(0).max(100),
+  checkpoint: z.string(),
   serverTime: timestampSchema,
 });
 

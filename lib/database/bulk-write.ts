@@ -1,7 +1,11 @@
-import { getTableColumns, getTableName, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableName, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from '@/lib/database/database';
+import { encodeValue, listColumns } from '@/lib/database/table-access';
+
+/** Its parameter is a JSON array. */
+export const IN_JSON_ARRAY = 'IN (SELECT value FROM json_each(?))';
 
 /** Like `inArray`, but with one parameter however many `values` there are. */
 export function isAnyOf(column: Column, values: (string | number)[]): SQL {
@@ -15,19 +19,31 @@ async function insertRows(
   rows: object[],
   conflictAction: string,
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const names = Object.keys(getTableColumns(table));
+  const [firstRow] = rows as Record<string, unknown>[];
+  if (!firstRow) return;
+  const columns = listColumns(table);
+  const target = `INSERT INTO ${getTableName(table)} (${columns.map(([name]) => `"${name}"`).join()})`;
+  if (rows.length === 1) {
+    const values = columns.map(([name, column]) => encodeValue(column, firstRow[name]));
+    await database.executeStatement(
+      `${target} VALUES (${values.map(() => '?').join()}) ON CONFLICT ${conflictAction}`,
+      values,
+    );
+    return;
+  }
+  // Without the materialized JSONB, SQLite would write out and parse each row again for every column.
   await database.executeStatement(
-    `INSERT INTO ${getTableName(table)} (${names.map((name) => `"${name}"`).join(', ')})
-     SELECT ${names.map((name) => `value ->> '${name}'`).join(', ')} FROM json_each(?)
+    `${target} WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+     SELECT ${columns.map((_column, index) => `cells ->> '$[${index}]'`).join()} FROM source
      WHERE true ON CONFLICT ${conflictAction}`,
-    [JSON.stringify(rows)],
+    [JSON.stringify((rows as Record<string, unknown>[]).map((row) => columns.map(([name]) => row[name])))],
   );
 }
 
-export function upsertRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
-  const assignments = Object.keys(getTableColumns(table)).map((name) => `"${name}" = excluded."${name}"`);
-  return insertRows(database, table, rows, `DO UPDATE SET ${assignments.join(', ')}`);
+export async function upsertRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
+  if (rows.length === 0) return;
+  const assignments = listColumns(table).map(([name]) => `"${name}" = excluded."${name}"`);
+  await insertRows(database, table, rows, `DO UPDATE SET ${assignments.join()}`);
 }
 
 export function insertMissingRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
@@ -41,17 +57,9 @@ export function accumulateRows<Table extends SQLiteTable>(
   rows: Table['$inferSelect'][],
   keyNames: (keyof Table['$inferSelect'] & string)[],
 ): Promise<void> {
-  const summedNames = Object.keys(getTableColumns(table)).filter((name) => !keyNames.includes(name));
-  // Summing here first spares SQLite one update for each line of a pulled page.
-  const sums = new Map<string, Record<string, unknown>>();
-  for (const row of rows as Record<string, unknown>[]) {
-    const key = keyNames.map((name) => row[name]).join('\n');
-    const sum = sums.get(key) ?? Object.fromEntries(keyNames.map((name) => [name, row[name]]));
-    for (const name of summedNames) sum[name] = Number(sum[name] ?? 0) + Number(row[name]);
-    sums.set(key, sum);
-  }
+  const summedNames = listColumns(table).flatMap(([name]) => (keyNames.includes(name) ? [] : name));
   const assignments = summedNames.map((name) => `"${name}" = "${name}" + excluded."${name}"`);
-  return insertRows(database, table, [...sums.values()], `DO UPDATE SET ${assignments.join(', ')}`);
+  return insertRows(database, table, rows, `DO UPDATE SET ${assignments.join(', ')}`);
 }
 
 /** Deletes the stored rows that equal one of `rows` in every one of `keyColumns`. */

@@ -1,10 +1,9 @@
-import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { parseReceiptNumber } from '@/domain/receipt-number';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
-import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import { IN_JSON_ARRAY, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { stockAlerts } from '@/lib/database/schema/alerts';
 import { cashEntries, cashUps } from '@/lib/database/schema/cash';
@@ -29,6 +28,7 @@ import { productCosts, products, stockAdjustments, stockCounts } from '@/lib/dat
 import { activityEntries, members, roles, stores, tills } from '@/lib/database/schema/store';
 import { invitations, memberContacts } from '@/lib/database/schema/team';
 import { buildSearchText } from '@/lib/database/search';
+import { listColumns, selectRows } from '@/lib/database/table-access';
 
 const DERIVED_COLUMNS = ['foldedName', 'searchText', 'receiptCounter'] as const;
 
@@ -89,9 +89,8 @@ export async function selectRecords<Type extends RecordType>(
   ids: string[],
 ): Promise<RecordMap[Type][]> {
   const { table }: Pick<RecordTable<unknown>, 'table'> = RECORD_TABLES[type];
-  const fields: Record<string, SQLiteColumn> = { ...getTableColumns(table) };
-  for (const name of DERIVED_COLUMNS) delete fields[name];
-  const rows = await database.orm.select(fields).from(table).where(isAnyOf(table.id, ids));
+  const columns = listColumns(table).filter(([name]) => !DERIVED_COLUMNS.some((derived) => derived === name));
+  const rows = await selectRows(database, table, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)], columns);
   return rows as RecordMap[Type][];
 }
 

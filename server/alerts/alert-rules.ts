@@ -1,5 +1,7 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
+import { indexById } from '@/domain/collections';
+import type { Product } from '@/domain/records/product';
 import {
   canRaiseAlert,
   evaluateCrossing,
@@ -12,12 +14,16 @@ import { createBaseRecord } from '@/domain/sync/record';
 import type { ServerContext } from '@/server/context';
 import { isAnyOf } from '@/server/database/bulk-write';
 import { sessions } from '@/server/database/schema/accounts';
-import { stockAlerts } from '@/server/database/schema/stock';
+import { products } from '@/server/database/schema/stock';
 import { members, roles, sessionDevices } from '@/server/database/schema/stores';
 import { isMemberRole } from '@/server/stores/memberships';
 import type { RecordRules } from '@/server/sync/record-rules';
-import { selectRecords } from '@/server/sync/record-tables';
-import type { StoreWriter } from '@/server/sync/store-writer';
+import { loadRecord, type StoreWriter } from '@/server/sync/store-writer';
+
+type WatchedProduct = Pick<
+  Product,
+  'id' | 'name' | 'archived' | 'deleted' | 'tracksStock' | 'lowStockThreshold'
+> & { openAlertId: string | null };
 
 async function pushAlerts(context: ServerContext, push: AlertPush): Promise<void> {
   if (!context.pushSender) return;
@@ -38,21 +44,26 @@ async function updateAlerts(writer: StoreWriter, authorId: string): Promise<void
   if (stocks.length === 0) return;
 
   const store = requireRecord(writer, { type: 'store', id: storeId });
-  const productIds = stocks.map((stock) => stock.subjectId);
-  await writer.preloadRecords(productIds.map((id) => ({ type: 'product', id })));
-  const isOpenAlert = and(eq(stockAlerts.isOpen, true), isAnyOf(stockAlerts.productId, productIds));
-  const openAlerts = await selectRecords(writer.transaction, storeId, 'stockAlert', isOpenAlert);
-  const openAlertsByProduct = new Map(openAlerts.map((alert) => [alert.productId, alert]));
+  const { rows } = await writer.transaction.execute<WatchedProduct>(sql`
+    SELECT id, name, archived, deleted, tracks_stock AS "tracksStock", low_stock_threshold AS "lowStockThreshold",
+      (SELECT id FROM stock_alerts WHERE store_id = ${storeId} AND product_id = products.id AND is_open LIMIT 1) AS "openAlertId"
+    FROM products WHERE store_id = ${storeId} AND ${isAnyOf(
+      products.id,
+      stocks.map((stock) => stock.subjectId),
+    )}`);
+  const productsById = indexById(rows);
   const alerts: AlertPush['alerts'] = [];
 
   for (const stock of stocks) {
     const productId = stock.subjectId;
-    const product = writer.findRecord({ type: 'product', id: productId });
+    const product = productsById.get(productId);
     if (!product || !canRaiseAlert(product)) continue;
     const threshold = getLowStockThreshold(product, store);
-    const openAlert = openAlertsByProduct.get(productId);
-    const { shouldClose, shouldRaise } = evaluateCrossing(stock, threshold, openAlert !== undefined);
-    if (openAlert && shouldClose) writer.saveRecord('stockAlert', { ...openAlert, isOpen: false });
+
+    const { shouldClose, shouldRaise } = evaluateCrossing(stock, threshold, product.openAlertId !== null);
+    const openAlert =
+      shouldClose && (await loadRecord(writer, { type: 'stockAlert', id: product.openAlertId ?? '' }));
+    if (openAlert) writer.saveRecord('stockAlert', { ...openAlert, isOpen: false });
     if (!shouldRaise) continue;
 
     const base = createBaseRecord(crypto.randomUUID(), storeId, authorId, writer.issueTimestamp());

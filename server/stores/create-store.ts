@@ -37,6 +37,7 @@ export async function createStore(
       address: null,
       taxNumber: null,
       receiptFooter: null,
+      wasRestored: false,
       wallets: DEFAULT_WALLETS,
       fieldStamps: {},
     });

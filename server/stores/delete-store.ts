@@ -9,7 +9,7 @@ import type { ServerContext } from '@/server/context';
 import { isAnyOf } from '@/server/database/bulk-write';
 import { stockMovements } from '@/server/database/schema/stock';
 import { deletedStores, sessionDevices } from '@/server/database/schema/stores';
-import { appliedChanges, balances, storeCounters } from '@/server/database/schema/sync';
+import { appliedChanges, balances, checkpoints, storeCounters } from '@/server/database/schema/sync';
 import { invitationCodes } from '@/server/database/schema/team';
 import { assertOwner, getStoreAccess } from '@/server/stores/memberships';
 import { RECORD_TABLES } from '@/server/sync/record-tables';
@@ -23,6 +23,7 @@ const STORE_TABLES = [
   stockMovements,
   balances,
   appliedChanges,
+  checkpoints,
   invitationCodes,
   sessionDevices,
   storeCounters,

@@ -1,6 +1,10 @@
+import { sql } from 'drizzle-orm';
+
 import type { RecordMap } from '@/domain/records/record-types';
 import type { Ledger } from '@/domain/sync/balances';
+import { isAnyOf } from '@/server/database/bulk-write';
 import { selectBalances } from '@/server/sync/balances';
+import { RECORD_TABLES, selectRecords } from '@/server/sync/record-tables';
 import type { StoreWriter } from '@/server/sync/store-writer';
 
 type ArchivableType = 'product' | 'customer';
@@ -27,13 +31,15 @@ export async function restoreReferencedRecords<Type extends ArchivableType>(
   type: Type,
   ledger: Ledger,
 ): Promise<RecordMap[Type][]> {
-  const keys = writer
+  const ids = writer
     .listChangedBalances()
-    .filter((balance) => balance.ledger === ledger)
-    .map((balance) => ({ type, id: balance.subjectId }));
-  await writer.preloadRecords(keys);
-  return keys.flatMap((key) => {
-    const record = writer.findRecord(key);
-    return record?.deleted ? [convertToArchived(record)] : [];
-  });
+    .flatMap((balance) => (balance.ledger === ledger ? balance.subjectId : []));
+  if (ids.length === 0) return [];
+  const deletedRecords = await selectRecords(
+    writer.transaction,
+    writer.storeId,
+    type,
+    sql`deleted AND ${isAnyOf(RECORD_TABLES[type].table.id, ids)}`,
+  );
+  return deletedRecords.map(convertToArchived);
 }

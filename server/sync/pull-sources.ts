@@ -2,11 +2,10 @@ import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import { RECORD_DEFINITIONS, RECORD_TYPES, type RecordType } from '@/domain/records/record-types';
-import type { PullResponse } from '@/domain/sync/protocol';
+import type { PullQuery, PullResponse } from '@/domain/sync/protocol';
 import type { RecordGroup } from '@/domain/sync/record-groups';
 import type { Transaction } from '@/server/database/connection';
 import { appliedChanges, balances } from '@/server/database/schema/sync';
-import type { DeviceAccess } from '@/server/stores/memberships';
 import { balanceFields } from '@/server/sync/balances';
 import { acknowledgementFields } from '@/server/sync/push';
 import { RECORD_TABLES, selectRecords } from '@/server/sync/record-tables';
@@ -25,13 +24,11 @@ export type PullSource = {
 type VersionedTable = PgTable & Record<'storeId' | 'version', PgColumn>;
 
 export function listPullSources(
-  access: DeviceAccess,
+  { storeId, deviceId, echo }: PullQuery,
   group: RecordGroup,
   afterVersion: number,
   typeVersions: Partial<Record<RecordType, number>>,
 ): PullSource[] {
-  const { storeId, deviceId } = access;
-
   function createSource(
     table: VersionedTable,
     byteCount: PgColumn | SQL,
@@ -52,7 +49,8 @@ export function listPullSources(
     (type) => RECORD_DEFINITIONS[type].group === group && (typeVersions[type] ?? 0) > afterVersion,
   ).map((type) => {
     const { table } = RECORD_TABLES[type];
-    const isFromElsewhere = table.originDeviceId && sql`${table.originDeviceId} IS DISTINCT FROM ${deviceId}`;
+    const isFromElsewhere =
+      table.originDeviceId && !echo ? sql`${table.originDeviceId} IS DISTINCT FROM ${deviceId}` : undefined;
     return createSource(table, table.byteCount, isFromElsewhere, async (transaction, condition, content) => {
       const records = await selectRecords(transaction, storeId, type, condition);
       if (records.length > 0) content.records[type] = records;

@@ -8,11 +8,12 @@ import type { ServerContext } from '@/server/context';
 import type { Transaction } from '@/server/database/connection';
 import { storeCounters } from '@/server/database/schema/sync';
 import { assertActive, getDeviceAccess } from '@/server/stores/memberships';
+import { assertCheckpointsKnown, formatCheckpoint } from '@/server/sync/checkpoints';
 import { decodeCursor, encodeCursor } from '@/server/sync/cursor';
 import { listPullSources, type PageContent, type PullSource } from '@/server/sync/pull-sources';
 
 /** A row counts once toward the page's limit for each of these that it takes, so large rows make short pages. */
-const ROW_UNIT_BYTES = 2048;
+const ROW_UNIT_BYTES = 1280;
 
 type Slice = { lastVersion: number | null; usedRowCount: number; hasMore: boolean };
 
@@ -50,6 +51,7 @@ async function readPage(
     .from(storeCounters)
     .where(eq(storeCounters.storeId, query.storeId));
   if (!counter) throw new Error(`Store ${query.storeId} has no counter`);
+  await assertCheckpointsKnown(transaction, counter, query.seen);
 
   const cursor = decodeCursor(query.since);
   for (const group of RECORD_GROUPS.filter((name) => query.dropped.split(',').includes(name)))
@@ -62,7 +64,7 @@ async function readPage(
     const position = cursor[group] ?? 0;
     if (position >= counter.version) continue;
 
-    const sources = listPullSources(access, group, position, counter.typeVersions);
+    const sources = listPullSources(query, group, position, counter.typeVersions);
     const slice = await measureSlice(transaction, sources, rowBudget);
     if (slice.lastVersion !== null) {
       for (const source of sources) await source.addRows(transaction, slice.lastVersion, content);
@@ -75,6 +77,7 @@ async function readPage(
 
   return {
     ...content,
+    checkpoint: formatCheckpoint(counter),
     cursor: encodeCursor(cursor),
     catalogueVersion: cursor.catalogue === counter.version ? counter.version : null,
     hasMore,
@@ -88,9 +91,9 @@ export async function pullPage(
   query: PullQuery,
 ): Promise<PullResponse> {
   // One snapshot: a row rewritten between two of the page's queries would otherwise be missing from it.
-  const page = await context.database.transaction((transaction) => readPage(transaction, session, query), {
-    isolationLevel: 'repeatable read',
-    accessMode: 'read only',
-  });
+  const config = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
+  const page = await context.queues.acquire(`read ${session.userId}`, () =>
+    context.database.transaction((transaction) => readPage(transaction, session, query), config),
+  );
   return { ...page, serverTime: formatTimestamp(context.clock.getTimeMs()) };
 }

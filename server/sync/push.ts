@@ -31,6 +31,7 @@ import type { ServerContext } from '@/server/context';
 import { isAnyOf, writeRows } from '@/server/database/bulk-write';
 import { appliedChanges } from '@/server/database/schema/sync';
 import { getDeviceAccess, type DeviceAccess } from '@/server/stores/memberships';
+import { assertCheckpointsKnown, formatCheckpoint } from '@/server/sync/checkpoints';
 import { createRuleSet, type RecordRules, type RuleSet } from '@/server/sync/record-rules';
 import { writeToStore, type StoreWriter } from '@/server/sync/store-writer';
 
@@ -143,11 +144,17 @@ export async function pushChanges(
   query: SyncQuery,
   request: PushRequest,
 ): Promise<PushResponse> {
-  const outcomes = await writeToStore(context, query.storeId, async (writer) => {
+  const { outcomes, counter } = await writeToStore(context, query.storeId, async (writer) => {
     // Read under the store's lock, so that a concurrent change of role applies wholly before or after.
     const sender = await getDeviceAccess(writer.transaction, session, query);
+    await assertCheckpointsKnown(writer.transaction, writer.counter, query.seen);
     const receivedAt = formatTimestamp(context.clock.getTimeMs());
-    return applyBatch({ writer, sender, ruleSet: createRuleSet(writer, sender), receivedAt }, request);
+    const push = { writer, sender, ruleSet: createRuleSet(writer, sender), receivedAt };
+    return { outcomes: await applyBatch(push, request), counter: writer.counter };
   });
-  return { outcomes, serverTime: formatTimestamp(context.clock.getTimeMs()) };
+  return {
+    outcomes,
+    checkpoint: formatCheckpoint(counter),
+    serverTime: formatTimestamp(context.clock.getTimeMs()),
+  };
 }

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
@@ -75,6 +75,7 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
 
 const SERVER_ONLY_COLUMNS = ['byteCount', 'foldedName', 'originDeviceId'];
 
+/** The column list is plain SQL, because Drizzle takes longer to build a wide select than PostgreSQL to run it. */
 export async function selectRecords<Type extends RecordType>(
   queryable: Queryable,
   storeId: string,
@@ -85,10 +86,14 @@ export async function selectRecords<Type extends RecordType>(
   const fields = Object.entries(getTableColumns(table)).filter(
     ([name]) => !SERVER_ONLY_COLUMNS.includes(name),
   );
-  const rows = await queryable
-    .select(Object.fromEntries(fields))
-    .from(table)
-    .where(and(eq(table.storeId, storeId), condition));
+  const columnList = sql.raw(fields.map(([name, column]) => `"${column.name}" AS "${name}"`).join());
+  const { rows } = await queryable.execute(
+    sql`SELECT ${columnList} FROM ${table} WHERE store_id = ${storeId} AND ${condition ?? sql`true`}`,
+  );
+  for (const row of rows) {
+    for (const [name, column] of fields)
+      if (row[name] !== null) row[name] = column.mapFromDriverValue(row[name]);
+  }
   return rows as RecordMap[Type][];
 }
 

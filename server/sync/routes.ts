@@ -1,11 +1,13 @@
+import type { FastifyRequest } from 'fastify';
+
 import { ApiError } from '@/domain/api-error';
 import { LIMITS } from '@/domain/limits';
 import {
   PROTOCOL_VERSION,
   pullQuerySchema,
   pullResponseSchema,
-  pushResponseSchema,
   pushRequestSchema,
+  pushResponseSchema,
   syncQuerySchema,
 } from '@/domain/sync/protocol';
 import { authenticateRequest } from '@/server/auth/sessions';
@@ -25,13 +27,25 @@ function assertProtocolVersion(protocol: number): void {
 }
 
 export function registerSyncRoutes(app: App, context: ServerContext): void {
+  const config = {
+    rateLimit: {
+      max: context.config.SYNC_REQUESTS_PER_MINUTE,
+      timeWindow: 60_000,
+      keyGenerator: (request: FastifyRequest) => getSession(request).userId,
+    },
+  };
   const heldPulls = new Set<AbortController>();
-  app.addHook('preClose', async () => heldPulls.forEach((controller) => controller.abort()));
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+    heldPulls.forEach((controller) => controller.abort());
+  });
 
   app.post(
     '/sync/push',
     {
       bodyLimit: LIMITS.pushBodyBytes,
+      config,
       schema: {
         querystring: syncQuerySchema,
         body: pushRequestSchema,
@@ -49,6 +63,7 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
   app.get(
     '/sync/pull',
     {
+      config,
       schema: {
         querystring: pullQuerySchema,
         response: { 200: pullResponseSchema },
@@ -60,6 +75,8 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
       const controller = new AbortController();
       heldPulls.add(controller);
       reply.raw.on('close', () => controller.abort());
+      // Either can have happened while the request was being authenticated.
+      if (isClosing || reply.raw.destroyed) controller.abort();
       try {
         return await pullOrWait(
           context,

@@ -17,6 +17,7 @@ import type { Transaction } from '@/server/database/connection';
 import { storeCounters } from '@/server/database/schema/sync';
 import { explainMissingAccess } from '@/server/stores/memberships';
 import { applyEffects } from '@/server/sync/balances';
+import { saveCheckpoint } from '@/server/sync/checkpoints';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/server/sync/record-tables';
 
 type AfterCommitTask = (context: ServerContext) => Promise<void>;
@@ -25,6 +26,8 @@ type AfterCommitTask = (context: ServerContext) => Promise<void>;
 export type StoreWriter = Pick<RecordCache, 'preloadRecords' | 'findRecord'> & {
   transaction: Transaction;
   storeId: string;
+  /** It holds the new checkpoint once the transaction has committed. */
+  counter: Readonly<Counter>;
   issueVersion: () => number;
   /** The server's time, later than every timestamp issued before for this store. */
   issueTimestamp: () => Timestamp;
@@ -61,6 +64,7 @@ function createStoreWriter(
   return {
     transaction,
     storeId,
+    counter,
     preloadRecords: cache.preloadRecords,
     findRecord: cache.findRecord,
     issueVersion,
@@ -107,7 +111,10 @@ export async function writeToStore<Result>(
 ): Promise<Result> {
   const isStoreCounter = eq(storeCounters.storeId, storeId);
   const afterCommitTasks: AfterCommitTask[] = [];
-  const outcome = await context.database.transaction(async (transaction) => {
+
+  async function writeInTransaction(
+    transaction: Transaction,
+  ): Promise<{ result: Result; hasChanged: boolean }> {
     const [counter] = await transaction.select().from(storeCounters).where(isStoreCounter).for('update');
     if (!counter) throw await explainMissingAccess(transaction, storeId);
 
@@ -116,9 +123,14 @@ export async function writeToStore<Result>(
     const result = await write(writer);
     await writer.flushRecords();
     const hasChanged = counter.version > initialVersion;
-    if (hasChanged) await transaction.update(storeCounters).set(counter).where(isStoreCounter);
+    if (hasChanged) await saveCheckpoint(transaction, counter);
     return { result, hasChanged };
-  });
+  }
+
+  // A store's writes wait here rather than on its row lock, where each would hold a connection of the pool.
+  const outcome = await context.queues.acquire(`write ${storeId}`, () =>
+    context.database.transaction(writeInTransaction),
+  );
   if (outcome.hasChanged) context.storeEvents.publishChange(storeId);
   for (const task of afterCommitTasks) task(context).catch(context.logError);
   return outcome.result;

@@ -1,18 +1,17 @@
-import { sql } from 'drizzle-orm';
-
 import { canRaiseAlert, evaluateCrossing } from '@/domain/records/stock-alert';
 import type { Store } from '@/domain/records/store';
 import { getLowStockThreshold } from '@/domain/stock-level';
 import type { BalanceChange } from '@/domain/sync/balances';
 import type { Timestamp } from '@/domain/time';
-import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import { IN_JSON_ARRAY, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { localAlerts } from '@/lib/database/schema/alerts';
 import { products } from '@/lib/database/schema/stock';
+import { selectRows } from '@/lib/database/table-access';
 
-const hasOpenAlert = sql`coalesce(
-  (SELECT isOpen FROM local_alerts WHERE productId = products.id),
-  EXISTS (SELECT 1 FROM stock_alerts WHERE isOpen = 1 AND productId = products.id))`.mapWith(Boolean);
+const OPEN_ALERT_QUERY = `SELECT value FROM json_each(?) WHERE coalesce(
+  (SELECT isOpen FROM local_alerts WHERE productId = value),
+  EXISTS (SELECT 1 FROM stock_alerts WHERE isOpen = 1 AND productId = value))`;
 
 /** Raises and closes alerts for this device's own movements, without waiting for the server. */
 export async function updateLocalAlerts(
@@ -25,11 +24,9 @@ export async function updateLocalAlerts(
     balances.filter(({ ledger }) => ledger === 'stock').map((stock) => [stock.subjectId, stock]),
   );
   if (stocks.size === 0) return;
-  const { id, lowStockThreshold, archived, deleted, tracksStock } = products;
-  const movedProducts = await database.orm
-    .select({ id, lowStockThreshold, archived, deleted, tracksStock, hasOpenAlert })
-    .from(products)
-    .where(isAnyOf(id, [...stocks.keys()]));
+  const productIds = JSON.stringify([...stocks.keys()]);
+  const movedProducts = await selectRows(database, products, `WHERE id ${IN_JSON_ARRAY}`, [productIds]);
+  const alertedIds = new Set((await database.executeStatement(OPEN_ALERT_QUERY, [productIds])).flat());
 
   const rows = movedProducts.filter(canRaiseAlert).flatMap((product) => {
     const stock = stocks.get(product.id);
@@ -37,7 +34,7 @@ export async function updateLocalAlerts(
     const { shouldClose, shouldRaise } = evaluateCrossing(
       stock,
       getLowStockThreshold(product, store),
-      product.hasOpenAlert,
+      alertedIds.has(product.id),
     );
     if (!shouldClose && !shouldRaise) return [];
     return { productId: product.id, at, isOpen: shouldRaise, isAnnounced: false };

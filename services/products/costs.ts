@@ -9,9 +9,11 @@ import type { StoreContext } from '@/services/context';
 import { getStore, mayReadGroup } from '@/services/store/workspace';
 
 /** Excludes a cancelled delivery's cost, and the reversal itself. */
-export const isCostInEffect = sql`NOT EXISTS (
+export const IS_COST_IN_EFFECT = `NOT EXISTS (
   SELECT 1 FROM cost_entries reversal WHERE reversal.productId = cost_entries.productId
     AND reversal.at = cost_entries.at AND reversal.refId = cost_entries.refId AND reversal.isReversal)`;
+
+export const isCostInEffect = sql.raw(IS_COST_IN_EFFECT);
 
 /** By product id. Empty if the member may not read costs. */
 export async function getLatestCosts(

@@ -8,9 +8,10 @@ import {
   type BalanceKey,
   type LedgerEntry,
 } from '@/domain/sync/balances';
-import { isAnyOf, upsertRows } from '@/lib/database/bulk-write';
+import { IN_JSON_ARRAY, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { balances, pendingEntries, serverBalances } from '@/lib/database/schema/sync';
+import { selectRows } from '@/lib/database/table-access';
 
 export type PendingEntry = LedgerEntry & { sequence: number };
 
@@ -46,10 +47,9 @@ export async function addPendingEntries(
 ): Promise<BalanceChange[]> {
   if (entries.length === 0) return [];
   await upsertRows(database, pendingEntries, entries);
-  const stored = await database.orm
-    .select()
-    .from(balances)
-    .where(isAnyOf(balances.subjectId, listSubjectIds(entries)));
+  const stored = await selectRows(database, balances, `WHERE subjectId ${IN_JSON_ARRAY}`, [
+    JSON.stringify(listSubjectIds(entries)),
+  ]);
   return writeBalances(database, fillMissingBalances(entries, stored), entries);
 }
 

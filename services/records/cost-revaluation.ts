@@ -1,41 +1,57 @@
 import { sql } from 'drizzle-orm';
 
+import { groupItems } from '@/domain/collections';
 import { computeSoldCost, type SoldLine } from '@/domain/cost-of-goods';
+import { deriveEffects } from '@/domain/records/record-types';
 import type { CostEntry } from '@/domain/sync/effects';
 import type { Timestamp } from '@/domain/time';
 import type { Database } from '@/lib/database/database';
+import { saleReturns, saleVoids } from '@/lib/database/schema/sales';
 import { isCostInEffect } from '@/services/products/costs';
 import { accumulateTotals, loadCostTimelines, type SaleSpan } from '@/services/records/totals';
 
-/** A cost reaches the movements after it, and the earlier ones too if it is the product's first. */
-async function listAffectedSpans(database: Database, costs: CostEntry[]): Promise<SaleSpan[]> {
-  const rows = await database.orm.values<[string, Timestamp, Timestamp]>(sql`
-    SELECT * FROM (
+const END_OF_TIME = '9999';
+
+/** A cost reaches the sales after it, and the earlier ones too if it is the product's first. */
+async function listAffectedSpans(
+  database: Database,
+  costs: CostEntry[],
+): Promise<(SaleSpan & { hasMovements: boolean })[]> {
+  const rows = await database.orm.values<[string, Timestamp, number]>(sql`
+    SELECT *, EXISTS (SELECT 1 FROM stock_movements WHERE productId = span.productId AND at >= firstAt AND reason = 'sale')
+    FROM (
       SELECT productId,
         iif(EXISTS (
           SELECT 1 FROM cost_entries WHERE productId = changed.productId AND at < changed.at AND ${isCostInEffect}
-        ), at, '') AS firstAt,
-        (SELECT max(at) FROM stock_movements WHERE productId = changed.productId) AS lastAt
+        ), at, '') AS firstAt
       FROM (
         SELECT value ->> 'productId' AS productId, min(value ->> 'at') AS at
         FROM json_each(${JSON.stringify(costs)}) GROUP BY 1) changed
-    ) WHERE lastAt >= firstAt`);
-  return rows.map(([productId, firstAt, lastAt]) => ({ productId, firstAt, lastAt }));
+    ) span`);
+  return rows.map(([productId, firstAt, hasMovements]) => ({
+    productId,
+    firstAt,
+    lastAt: END_OF_TIME,
+    hasMovements: hasMovements === 1,
+  }));
 }
 
-/** Goods returned to stock are negative lines, valued at the time of their sale. */
-async function listSoldLines(
-  database: Database,
-  { productId, firstAt, lastAt }: SaleSpan,
-): Promise<SoldLine[]> {
+async function listSoldLines(database: Database, { productId, firstAt }: SaleSpan): Promise<SoldLine[]> {
   const rows = await database.orm.values<[Timestamp, number, string, SoldLine['currency']]>(sql`
-    SELECT sales.createdAt, -delta, coalesce(sale_returns.businessDay, sales.businessDay), sales.currency
-    FROM stock_movements
-    LEFT JOIN sale_returns ON reason = 'return' AND sale_returns.id = refId
-    JOIN sales ON sales.id = coalesce(sale_returns.saleId, refId)
-    WHERE productId = ${productId} AND at BETWEEN ${firstAt} AND ${lastAt} AND reason IN ('sale', 'return')
-      AND sales.createdAt >= ${firstAt} AND NOT EXISTS (SELECT 1 FROM sale_voids WHERE sale_voids.id = sales.id)`);
+    SELECT at, -delta, businessDay, currency FROM stock_movements JOIN sales ON sales.id = refId
+    WHERE productId = ${productId} AND at >= ${firstAt} AND reason = 'sale'`);
   return rows.map(([at, qty, businessDay, currency]) => ({ productId, at, qty, businessDay, currency }));
+}
+
+/** What voids and returns have added to the totals, by product. Each line is valued at the time of its sale. */
+async function listReversedLines(database: Database, spans: SaleSpan[]): Promise<Map<string, SoldLine[]>> {
+  const isInSpans = sql`sale ->> 'createdAt' >= ${spans.map(({ firstAt }) => firstAt).sort()[0]}`;
+  const lines = [
+    ...deriveEffects('saleVoid', await database.orm.select().from(saleVoids).where(isInSpans)).productTotals,
+    ...deriveEffects('saleReturn', await database.orm.select().from(saleReturns).where(isInSpans))
+      .productTotals,
+  ];
+  return groupItems(lines, (line) => line.productId);
 }
 
 /** Equal for two timelines that give every sale the same cost. */
@@ -54,7 +70,9 @@ export async function revalueSales(
   writeCosts: () => Promise<void>,
 ): Promise<void> {
   if (costs.length === 0) return;
-  const spans = await listAffectedSpans(database, costs);
+  const allSpans = await listAffectedSpans(database, costs);
+  const reversedLines = await listReversedLines(database, allSpans);
+  const spans = allSpans.filter((span) => span.hasMovements || reversedLines.has(span.productId));
   const oldTimelines = await loadCostTimelines(database, spans);
   await writeCosts();
   const newTimelines = await loadCostTimelines(database, spans);
@@ -63,7 +81,11 @@ export async function revalueSales(
     const oldTimeline = oldTimelines.get(span.productId) ?? [];
     const newTimeline = newTimelines.get(span.productId) ?? [];
     if (describeCostSteps(oldTimeline) === describeCostSteps(newTimeline)) continue;
-    const corrections = (await listSoldLines(database, span)).flatMap((line) =>
+    const lines = [
+      ...(await listSoldLines(database, span)),
+      ...(reversedLines.get(span.productId) ?? []).filter(({ at }) => at >= span.firstAt),
+    ];
+    const corrections = lines.flatMap((line) =>
       [computeSoldCost({ ...line, qty: -line.qty }, oldTimeline), computeSoldCost(line, newTimeline)].map(
         (cost) => ({
           ...line,

@@ -12,7 +12,7 @@ import type { OutboxRow } from '@/services/sync/outbox';
 
 async function removeIfLocal(context: StoreContext, type: RecordType, id: string): Promise<void> {
   const [record] = await selectRecords(context.database, type, [id]);
-  if (record?.version === 0) await removeRecords(context.database, type, [id]);
+  if (record && record.version <= 0) await removeRecords(context.database, type, [id]);
 }
 
 /** Undoes on this device a change that the server did not apply. An edit must already have left the outbox. */

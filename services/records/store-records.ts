@@ -15,7 +15,9 @@ import { addTotals } from '@/services/records/totals';
 
 async function removeStoredEffects(database: Database, type: RecordType, ids: string[]): Promise<void> {
   if (!RECORD_DEFINITIONS[type].deriveEffects) return;
-  const effects = deriveEffects(type, await selectRecords(database, type, ids));
+  const storedRecords = await selectRecords(database, type, ids);
+  if (storedRecords.length === 0) return;
+  const effects = deriveEffects(type, storedRecords);
   await addTotals(database, negateEffects(effects));
   const { productId, at, refId, reason } = stockMovements;
   await deleteRows(database, stockMovements, effects.movements, [productId, at, refId, reason]);

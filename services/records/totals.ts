@@ -1,16 +1,25 @@
-import { sql } from 'drizzle-orm';
-
 import { groupItems } from '@/domain/collections';
 import { computeSoldCost, type ExactCost, type SoldLine } from '@/domain/cost-of-goods';
+import type { CurrencyCode } from '@/domain/currencies';
+import type { Money } from '@/domain/money';
+import type { Quantity } from '@/domain/quantity';
 import type { CostEntry, DailyTotal, Effects, ProductTotal } from '@/domain/sync/effects';
-import type { Timestamp } from '@/domain/time';
+import type { BusinessDay, Timestamp } from '@/domain/time';
 import { accumulateRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { dailyTotals, getDayPeriod, getMonthPeriod, productTotals } from '@/lib/database/schema/sales';
-import { costEntries } from '@/lib/database/schema/stock';
-import { isCostInEffect } from '@/services/products/costs';
+import { IS_COST_IN_EFFECT } from '@/services/products/costs';
 
 export type SaleSpan = { productId: string; firstAt: Timestamp; lastAt: Timestamp };
+
+const SELECT_COST_TIMES = `SELECT at FROM cost_entries WHERE productId = span.value ->> 'productId' AND ${IS_COST_IN_EFFECT}`;
+
+const COST_TIMELINE_QUERY = `
+  SELECT productId, at, refId, amount, qty, currency FROM json_each(?) span CROSS JOIN cost_entries
+  WHERE productId = span.value ->> 'productId' AND ${IS_COST_IN_EFFECT} AND at
+    BETWEEN coalesce((${SELECT_COST_TIMES} AND at <= span.value ->> 'firstAt' ORDER BY at DESC LIMIT 1), '')
+    AND max(span.value ->> 'lastAt', (${SELECT_COST_TIMES} ORDER BY at LIMIT 1))
+  ORDER BY at, refId`;
 
 /** For each span, the product's costs that apply to a sale within it, oldest first. */
 export async function loadCostTimelines(
@@ -18,21 +27,24 @@ export async function loadCostTimelines(
   spans: SaleSpan[],
 ): Promise<Map<string, CostEntry[]>> {
   if (spans.length === 0) return new Map();
-  const selectTimes = sql`SELECT at FROM cost_entries WHERE productId = span.value ->> 'productId' AND ${isCostInEffect}`;
-  const rows = await database.orm
-    .select({ entry: costEntries })
-    .from(sql`json_each(${JSON.stringify(spans)}) span`)
-    .crossJoin(costEntries)
-    .where(
-      sql`${costEntries.productId} = span.value ->> 'productId' AND ${isCostInEffect} AND ${costEntries.at}
-        BETWEEN coalesce((${selectTimes} AND at <= span.value ->> 'firstAt' ORDER BY at DESC LIMIT 1), '')
-        AND max(span.value ->> 'lastAt', (${selectTimes} ORDER BY at LIMIT 1))`,
-    )
-    .orderBy(costEntries.at, costEntries.refId);
-  return groupItems(
-    rows.map((row) => row.entry),
-    (entry) => entry.productId,
-  );
+  const rows = (await database.executeStatement(COST_TIMELINE_QUERY, [JSON.stringify(spans)])) as [
+    string,
+    Timestamp,
+    string,
+    Money,
+    Quantity,
+    CurrencyCode,
+  ][];
+  const entries = rows.map(([productId, at, refId, amount, qty, currency]) => ({
+    productId,
+    at,
+    refId,
+    amount,
+    qty,
+    currency,
+    isReversal: false,
+  }));
+  return groupItems(entries, (entry) => entry.productId);
 }
 
 function listSaleSpans(lines: SoldLine[]): SaleSpan[] {
@@ -42,33 +54,74 @@ function listSaleSpans(lines: SoldLine[]): SaleSpan[] {
   });
 }
 
+type CostedTotal = Omit<ProductTotal, 'at' | 'currency'> & ExactCost;
+
+function sumByPeriod(
+  lines: CostedTotal[],
+  getPeriod: (day: BusinessDay) => string,
+): (CostedTotal & { period: string })[] {
+  const sums = new Map<string, CostedTotal & { period: string }>();
+  for (const line of lines) {
+    const { businessDay, productId } = line;
+    const period = getPeriod(businessDay);
+    const sum = sums.get(period + productId) ?? {
+      period,
+      businessDay,
+      productId,
+      lineCount: 0,
+      qty: 0,
+      revenue: 0,
+      vat: 0,
+      cost: 0,
+      costFraction: 0,
+    };
+    for (const name of ['lineCount', 'qty', 'revenue', 'vat', 'cost', 'costFraction'] as const)
+      sum[name] += line[name];
+    sums.set(period + productId, sum);
+  }
+  return [...sums.values()];
+}
+
+function sumDailyTotals(totals: DailyTotal[]): DailyTotal[] {
+  const sums = new Map<string, DailyTotal>();
+  for (const total of totals) {
+    const key = `${total.businessDay} ${total.metric} ${total.dimension}`;
+    const sum = sums.get(key);
+    if (sum) sum.amount += total.amount;
+    else sums.set(key, { ...total });
+  }
+  return [...sums.values()];
+}
+
+/** Summing first spares SQLite one update for each line of a pulled page. */
 export async function accumulateTotals(
   database: Database,
   totals: DailyTotal[],
-  lines: (ProductTotal & ExactCost)[],
+  lines: CostedTotal[],
 ): Promise<void> {
-  const costTotals = lines.flatMap(({ businessDay, cost, costFraction }): DailyTotal[] => [
+  const dayRows = sumByPeriod(lines, getDayPeriod);
+  const costTotals = dayRows.flatMap(({ businessDay, cost, costFraction }): DailyTotal[] => [
     { businessDay, metric: 'cost', dimension: '', amount: cost },
     { businessDay, metric: 'cost_fraction', dimension: '', amount: costFraction },
   ]);
+  await accumulateRows(database, dailyTotals, sumDailyTotals([...totals, ...costTotals]), [
+    'businessDay',
+    'metric',
+    'dimension',
+  ]);
   await accumulateRows(
     database,
-    dailyTotals,
-    [...totals, ...costTotals],
-    ['businessDay', 'metric', 'dimension'],
+    productTotals,
+    [...dayRows, ...sumByPeriod(dayRows, getMonthPeriod)],
+    ['period', 'productId'],
   );
-  const periodRows = [getDayPeriod, getMonthPeriod].flatMap((getPeriod) =>
-    lines.map((line) => ({ ...line, period: getPeriod(line.businessDay) })),
-  );
-  await accumulateRows(database, productTotals, periodRows, ['period', 'productId']);
 }
 
 /** Adds the effects' totals, with the cost of each sold line, to the stored ones. */
 export async function addTotals(database: Database, effects: Effects): Promise<void> {
   const timelines = await loadCostTimelines(database, listSaleSpans(effects.productTotals));
-  const lines = effects.productTotals.map((line) => ({
-    ...line,
-    ...computeSoldCost(line, timelines.get(line.productId) ?? []),
-  }));
+  const lines = effects.productTotals.map((line) =>
+    Object.assign(computeSoldCost(line, timelines.get(line.productId) ?? []), line),
+  );
   await accumulateTotals(database, effects.dailyTotals, lines);
 }

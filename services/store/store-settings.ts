@@ -27,3 +27,9 @@ export async function updateStore(
   const fields = changes.currency ? { ...getDefaultLoyaltyRules(changes.currency), ...changes } : changes;
   await commitChanges(context, [{ kind: 'update_store', data: { id, fields } }]);
 }
+
+export function dismissRestoreNotice(context: StoreContext): Promise<void> {
+  return commitChanges(context, [
+    { kind: 'dismiss_restore_notice', data: { id: context.storeId, fields: { wasRestored: false } } },
+  ]);
+}

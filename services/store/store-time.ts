@@ -1,4 +1,4 @@
-import { advanceClock, getCorrectedTimeMs } from '@/domain/sync/device-clock';
+import { advanceClock, getCorrectedTimeMs, setClock } from '@/domain/sync/device-clock';
 import { formatTimestamp, getBusinessDay, type BusinessDay, type Timestamp } from '@/domain/time';
 import type { StoreContext } from '@/services/context';
 import { getStore } from '@/services/store/workspace';
@@ -21,5 +21,20 @@ export function issueTimestamp(context: StoreContext): Promise<Timestamp> {
     const clock = advanceClock(await getDeviceState(database), context.clock.getTimeMs());
     await updateDeviceState(database, clock);
     return formatTimestamp(clock.lastStampMs);
+  });
+}
+
+/** The time that the device assumes after its clock went backwards, or null if the clock is not in doubt. */
+export async function findAssumedTime(context: StoreContext): Promise<Timestamp | null> {
+  const clock = advanceClock(await getDeviceState(context.database), context.clock.getTimeMs());
+  return clock.clockSource === 'assumed' ? formatTimestamp(clock.lastStampMs) : null;
+}
+
+export function setCurrentTime(context: StoreContext, at: Timestamp): Promise<void> {
+  return context.database.runTransaction(async (database) => {
+    await updateDeviceState(
+      database,
+      setClock(await getDeviceState(database), context.clock.getTimeMs(), Date.parse(at)),
+    );
   });
 }

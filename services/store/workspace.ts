@@ -1,11 +1,10 @@
-import { eq } from 'drizzle-orm';
-
 import type { Permission } from '@/domain/permissions';
 import type { Store } from '@/domain/records/store';
 import type { Member, Role } from '@/domain/records/team';
 import { canReadGroup, type RecordGroup } from '@/domain/sync/record-groups';
 import { RefusalError } from '@/domain/sync/refusal';
 import { members, roles, stores } from '@/lib/database/schema/store';
+import { selectRows } from '@/lib/database/table-access';
 import type { StoreContext } from '@/services/context';
 import { getPullState } from '@/services/sync/device-state';
 
@@ -14,19 +13,16 @@ export type Workspace = { store: Store; member: Member; role: Role };
 
 /** Requires the catalogue to have been pulled. */
 export async function getStore(context: Pick<StoreContext, 'database' | 'storeId'>): Promise<Store> {
-  const [store] = await context.database.orm.select().from(stores);
+  const [store] = await selectRows(context.database, stores);
   if (!store) throw new Error(`Store ${context.storeId} has not been pulled yet`);
   return store;
 }
 
-async function findWorkspace(context: StoreContext): Promise<Workspace | null> {
-  const [workspace] = await context.database.orm
-    .select({ store: stores, member: members, role: roles })
-    .from(members)
-    .innerJoin(roles, eq(roles.id, members.roleId))
-    .innerJoin(stores, eq(stores.id, members.storeId))
-    .where(eq(members.id, context.userId));
-  return workspace ?? null;
+async function findWorkspace({ database, userId }: StoreContext): Promise<Workspace | null> {
+  const [store] = await selectRows(database, stores);
+  const [member] = await selectRows(database, members, 'WHERE id = ?', [userId]);
+  const [role] = await selectRows(database, roles, 'WHERE id = ?', [member?.roleId ?? null]);
+  return store && member && role ? { store, member, role } : null;
 }
 
 /** Null until the catalogue, which includes the member, has been pulled. */

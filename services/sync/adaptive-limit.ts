@@ -4,16 +4,17 @@ import { TransportError } from '@/lib/http/api-client';
 /** The size of the next batch or page. It shrinks after a failure, so that a slow link still makes progress. */
 export type AdaptiveLimit = {
   getValue: () => number;
-  recordSuccess: () => void;
+  /** `maxFactor` caps the growth, and shrinks the size if it is below 1. */
+  recordSuccess: (maxFactor?: number) => void;
   recordFailure: (failedSize: number) => void;
 };
 
-export function createAdaptiveLimit(minimum: number, maximum: number): AdaptiveLimit {
-  let value = maximum;
+export function createAdaptiveLimit(minimum: number, maximum: number, initial = maximum): AdaptiveLimit {
+  let value = initial;
   return {
     getValue: () => value,
-    recordSuccess() {
-      value = Math.min(maximum, Math.ceil(value * 1.5));
+    recordSuccess(maxFactor = Infinity) {
+      value = Math.max(minimum, Math.min(maximum, Math.ceil(value * Math.min(1.5, maxFactor))));
     },
     recordFailure(failedSize) {
       value = Math.max(minimum, Math.floor(Math.min(value, failedSize) / 4));

@@ -78,3 +78,20 @@ export function discardChange(outerContext: StoreContext, changeId: string): Pro
     }
   });
 }
+
+/** After a restore, a change is refused until another device has sent the record that it refers to. */
+export async function retryBlockedChanges(
+  context: StoreContext,
+  pulledRecords: { id: string }[],
+): Promise<void> {
+  if (pulledRecords.length === 0) return;
+  const { id, recordId, referenceId } = outbox;
+  const changes = await context.database.orm
+    .select({ id, recordId, referenceId })
+    .from(outbox)
+    .where(and(eq(outbox.state, 'error'), eq(outbox.refusalReason, 'record_not_found')));
+  for (const change of changes) {
+    if (pulledRecords.some((record) => record.id === change.recordId || record.id === change.referenceId))
+      await retryChange(context, change.id);
+  }
+}

@@ -1,11 +1,11 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { LIMITS } from '@/domain/limits';
 import { RECORD_DEFINITIONS, RECORD_TYPES } from '@/domain/records/record-types';
 import type { BalanceKey } from '@/domain/sync/balances';
-import { pullResponseSchema, type PullResponse } from '@/domain/sync/protocol';
+import { DEFAULT_PAGE_SIZE, pullResponseSchema, type PullResponse } from '@/domain/sync/protocol';
 import { upsertRows } from '@/lib/database/bulk-write';
-import { pullState, serverBalances } from '@/lib/database/schema/sync';
+import { outbox, pullState, serverBalances } from '@/lib/database/schema/sync';
 import { DEFAULT_TIMEOUT_MS } from '@/lib/http/api-client';
 import type { StoreContext } from '@/services/context';
 import { deletePendingEntries, rebuildBalances } from '@/services/records/balances';
@@ -13,17 +13,21 @@ import { reapplyLocalEdits } from '@/services/records/local-edits';
 import { storeRecords } from '@/services/records/store-records';
 import { createAdaptiveLimit, isContentFailure, type AdaptiveLimit } from '@/services/sync/adaptive-limit';
 import { getPullState, type PullState } from '@/services/sync/device-state';
+import { retryBlockedChanges } from '@/services/sync/outbox';
 import { deleteExpiredChanges, recordAcknowledgements } from '@/services/sync/outcomes';
 import { dropUnreadableGroups } from '@/services/sync/readable-groups';
+import { finishRecovery } from '@/services/sync/restore-recovery';
 import { callSyncRoute } from '@/services/sync/sync-api';
 import { reportTillSynced } from '@/services/sync/till-report';
 
 const MIN_PAGE_SIZE = 10;
+/** A sale waits while a page is being written, so a slow phone gets smaller pages. */
+const MAX_APPLY_MS = 400;
 
 export type PullOptions = { waitSeconds?: number; signal?: AbortSignal };
 
 export function createPullLimit(): AdaptiveLimit {
-  return createAdaptiveLimit(MIN_PAGE_SIZE, LIMITS.pullRecordCount);
+  return createAdaptiveLimit(MIN_PAGE_SIZE, LIMITS.pullRecordCount, DEFAULT_PAGE_SIZE);
 }
 
 /**
@@ -62,6 +66,7 @@ async function applyPage(context: StoreContext, requested: PullState, page: Pull
       const records = page.records[type];
       if (records) await storeRecords(database, type, await reapplyLocalEdits(context, type, records));
     }
+    await retryBlockedChanges(context, Object.values(page.records).flat());
     await upsertRows(database, serverBalances, page.balances);
     await rebuildBalances(database, [...page.balances, ...(await deleteIncludedEntries(context, page))]);
   }
@@ -89,13 +94,20 @@ export async function pullPage(
   { waitSeconds = 0, signal }: PullOptions = {},
 ): Promise<{ hasMore: boolean }> {
   const state = await getPullState(context.database);
+  const hasUnsentSales =
+    state.isRecovering &&
+    (await context.database.orm.$count(
+      outbox,
+      and(eq(outbox.state, 'pending'), eq(outbox.recordType, 'sale')),
+    )) > 0;
   const request = {
     method: 'GET' as const,
     path: '/sync/pull',
     query: {
       since: state.cursor,
       limit: limit.getValue(),
-      wait: waitSeconds,
+      wait: state.isRecovering && !hasUnsentSales ? 0 : waitSeconds,
+      ...(state.isRecovering && { echo: 'true' }),
       ...(state.droppedGroups.length > 0 && { dropped: state.droppedGroups.join() }),
     },
     responseSchema: pullResponseSchema,
@@ -104,11 +116,13 @@ export async function pullPage(
   };
   try {
     const result = await callSyncRoute(context, context.userId, request, async (transaction, page) => {
+      const startMs = context.clock.getTimeMs();
       await applyPage(transaction, state, page);
-      limit.recordSuccess();
+      limit.recordSuccess(MAX_APPLY_MS / Math.max(1, context.clock.getTimeMs() - startMs));
       return { hasMore: page.hasMore };
     });
     if (!result.hasMore) {
+      if (state.isRecovering && !hasUnsentSales) await finishRecovery(context);
       await dropUnreadableGroups(context);
       await reportTillSynced(context);
     }

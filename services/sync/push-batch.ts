@@ -75,6 +75,7 @@ export async function selectPushBatch(
   context: StoreContext,
   limit: number,
   excludedIds: string[],
+  refusedSenderIds: string[],
 ): Promise<PushBatch | null> {
   const candidates = await listCandidates(context, limit, excludedIds);
   if (candidates.length === 0) return null;
@@ -86,7 +87,8 @@ export async function selectPushBatch(
   let size = 0;
   for (const candidate of candidates) {
     if (size >= limit || candidate.isolatedFailureCount !== candidates[0]?.isolatedFailureCount) break;
-    const isAuthorSignedIn = signedInAuthors.has(candidate.authorId);
+    const isAuthorSignedIn =
+      signedInAuthors.has(candidate.authorId) && !refusedSenderIds.includes(candidate.authorId);
     const hasSender = isAuthorSignedIn || getChangeDefinition(candidate.kind).isPayment;
     if (!hasSender || (candidate.prerequisiteId !== null && !selectedIds.has(candidate.prerequisiteId))) {
       deferredIds.push(candidate.id);

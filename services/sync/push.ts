@@ -49,12 +49,18 @@ async function recordIsolatedFailure(context: StoreContext, changeId: string): P
 /** Sends each pending change at most once. Rejects with the last failure if any request failed for good. */
 export async function pushOutbox(context: StoreContext, limit: AdaptiveLimit): Promise<void> {
   const attemptedIds: string[] = [];
+  const refusedSenderIds: string[] = [];
   let deferredIds: string[] = [];
   let failureCount = 0;
   let isolatedFailure: { error: unknown } | null = null;
 
   for (;;) {
-    const batch = await selectPushBatch(context, limit.getValue(), [...attemptedIds, ...deferredIds]);
+    const batch = await selectPushBatch(
+      context,
+      limit.getValue(),
+      [...attemptedIds, ...deferredIds],
+      refusedSenderIds,
+    );
     if (!batch) break;
     deferredIds.push(...batch.deferredIds);
     const [firstChange] = batch.changes;
@@ -67,6 +73,14 @@ export async function pushOutbox(context: StoreContext, limit: AdaptiveLimit): P
       // The batch may have held the prerequisite of a deferred change.
       deferredIds = [];
     } catch (error) {
+      // On a shared phone, another member's dead session must not hold up the outbox.
+      if (
+        batch.senderId !== context.userId &&
+        hasApiErrorCode(error, 'unauthenticated', 'member_deactivated', 'not_a_member')
+      ) {
+        refusedSenderIds.push(batch.senderId);
+        continue;
+      }
       if (!isContentFailure(error)) throw error;
       limit.recordFailure(batch.size);
       if (batch.changes.length === 1) {

@@ -1,5 +1,5 @@
 import type { RequestBody } from '@/domain/account/protocol';
-import { hasApiErrorCode } from '@/domain/api-error';
+import { ApiError, hasApiErrorCode } from '@/domain/api-error';
 import { synchronizeClock } from '@/domain/sync/device-clock';
 import { PROTOCOL_VERSION } from '@/domain/sync/protocol';
 import type { Timestamp } from '@/domain/time';
@@ -9,6 +9,7 @@ import { callSessionRoute } from '@/services/account/api';
 import { callApiAsUser } from '@/services/account/session';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { getDeviceState, updateDeviceState } from '@/services/sync/device-state';
+import { startRecovery } from '@/services/sync/restore-recovery';
 
 function getOrCreateInstallationKey(context: StoreContext): Promise<string> {
   return context.database.runTransaction(async (database) => {
@@ -35,14 +36,28 @@ export async function registerDevice(
  * Calls a sync route with the session of `userId`, then runs `applyResponse` in a transaction that also
  * corrects the device's clock.
  */
-export async function callSyncRoute<Response extends { serverTime: Timestamp }, Result>(
+export async function callSyncRoute<Response extends { serverTime: Timestamp; checkpoint: string }, Result>(
   context: StoreContext,
   userId: string,
   request: ApiRequest<Response>,
   applyResponse: (context: StoreContext, response: Response) => Promise<Result>,
 ): Promise<Result> {
+  const {
+    deviceId: knownDeviceId,
+    pushCheckpoint,
+    pullCheckpoint,
+    recoveryCount,
+  } = await getDeviceState(context.database);
+  const checkpointName = request.method === 'POST' ? 'pushCheckpoint' : 'pullCheckpoint';
+
   async function callAsDevice(deviceId: string): Promise<Result> {
-    const query = { storeId: context.storeId, deviceId, protocol: PROTOCOL_VERSION, ...request.query };
+    const query = {
+      storeId: context.storeId,
+      deviceId,
+      protocol: PROTOCOL_VERSION,
+      seen: `${pushCheckpoint}.${pullCheckpoint}`,
+      ...request.query,
+    };
     const sentAtMs = context.clock.getTimeMs();
     const response = await callApiAsUser(context, userId, { ...request, query });
     const exchange = {
@@ -52,16 +67,29 @@ export async function callSyncRoute<Response extends { serverTime: Timestamp }, 
     };
     return runInTransaction(context, async (transaction) => {
       const state = await getDeviceState(transaction.database);
-      await updateDeviceState(transaction.database, synchronizeClock(state, exchange));
+      if (state.recoveryCount !== recoveryCount)
+        throw new ApiError('server_restored', 'The reply may predate the restore');
+      await updateDeviceState(transaction.database, {
+        ...synchronizeClock(state, exchange),
+        [checkpointName]: response.checkpoint,
+      });
       return applyResponse(transaction, response);
     });
   }
 
-  const { deviceId } = await getDeviceState(context.database);
+  async function callAsRegisteredDevice(): Promise<Result> {
+    try {
+      return await callAsDevice(knownDeviceId ?? (await registerDevice(context, userId)));
+    } catch (error) {
+      if (!hasApiErrorCode(error, 'device_not_registered')) throw error;
+      return callAsDevice(await registerDevice(context, userId));
+    }
+  }
+
   try {
-    return await callAsDevice(deviceId ?? (await registerDevice(context, userId)));
+    return await callAsRegisteredDevice();
   } catch (error) {
-    if (!hasApiErrorCode(error, 'device_not_registered')) throw error;
-    return callAsDevice(await registerDevice(context, userId));
+    if (hasApiErrorCode(error, 'server_restored')) await startRecovery(context, recoveryCount);
+    throw error;
   }
 }

@@ -112,7 +112,7 @@ export function startSyncLoop(context: StoreContext): SyncLoop {
       isCaughtUp = false;
       signOutNotice = await findSignOutNotice(context, error);
       scheduleWake();
-      publishStatus(false);
+      if (signOutNotice === null) publishStatus(false);
     } finally {
       activePull = null;
       resumeLoop();
@@ -136,9 +136,9 @@ export function startSyncLoop(context: StoreContext): SyncLoop {
     activePull?.controller.abort();
     await activePull?.settled;
     cancelTimer();
-    publishStatus(false);
     if (signOutNotice === 'store_deleted') await eraseStore(context, context.storeId);
     else if (signOutNotice && !isStopped) await pushAndSignOut(context, signOutNotice);
+    publishStatus(false);
   }
 
   const subscriptions = [

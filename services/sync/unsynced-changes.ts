@@ -3,12 +3,15 @@ import { desc } from 'drizzle-orm';
 import type { Money } from '@/domain/money';
 import { getRecordLabel } from '@/domain/records/record-label';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
+import { getChangeDefinition } from '@/domain/sync/change';
 import type { RecordKey } from '@/domain/sync/change-definition';
 import { createRecordCache } from '@/domain/sync/record-cache';
 import { selectRecords } from '@/lib/database/record-tables';
 import { outbox } from '@/lib/database/schema/sync';
 import type { Page } from '@/lib/database/search';
 import type { StoreContext } from '@/services/context';
+import { getDeviceSettings } from '@/services/device-settings';
+import { listMembers } from '@/services/store/members';
 import { canDiscardChange, isUnsynced, type OutboxRow } from '@/services/sync/outbox';
 
 export type UnsyncedChange = Pick<OutboxRow, 'id' | 'kind' | 'at' | 'state' | 'refusalReason'> & {
@@ -17,6 +20,8 @@ export type UnsyncedChange = Pick<OutboxRow, 'id' | 'kind' | 'at' | 'state' | 'r
   subjectName: string | null;
   amount: Money | null;
   canDiscard: boolean;
+  /** The change's author, if it cannot be sent until they sign in on this device again. */
+  awaitedName: string | null;
 };
 
 function getSubjectKey(change: OutboxRow, record: RecordMap[RecordType] | null): RecordKey {
@@ -55,6 +60,11 @@ export async function listUnsyncedChanges(
   }));
   await cache.preloadRecords(entries.map((entry) => entry.subject));
 
+  const { accounts } = await getDeviceSettings(context);
+  const absentMembers = (await listMembers(context)).filter(
+    (member) => !member.active || !accounts.some(({ user }) => user.id === member.id),
+  );
+
   return entries.map(({ change, subject }) => {
     const { id, kind, at, state, refusalReason } = change;
     const record = cache.findRecord(subject);
@@ -68,6 +78,9 @@ export async function listUnsyncedChanges(
       subjectName: getRecordLabel(record),
       amount: getAmount(cache.findRecord(getOwnKey(change))) ?? getAmount(record),
       canDiscard: canDiscardChange(change),
+      awaitedName: getChangeDefinition(kind).isPayment
+        ? null
+        : (absentMembers.find((member) => member.id === change.authorId)?.displayName ?? null),
     };
   });
 }

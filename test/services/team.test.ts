@@ -12,7 +12,16 @@ import { listActivity } from '@/services/store/activity-log';
 import { syncInactiveStores } from '@/services/sync/inactive-stores';
 import { assignRole, updateRole } from '@/services/team/team';
 
-import { addProduct, getStock, getTodayFigures, listAllSales, sellProduct } from '../support/shop-actions';
+import {
+  addCustomer,
+  addProduct,
+  getStock,
+  getSyncState,
+  getTodayFigures,
+  listAllSales,
+  listUnsynced,
+  sellProduct,
+} from '../support/shop-actions';
 import {
   addDevice,
   addMemberDevice,
@@ -123,6 +132,20 @@ describe('on a shared phone', () => {
     expect(rows.map((row) => row.created_by).sort()).toEqual(
       [ownerSale.createdBy, cashierSale.createdBy].sort(),
     );
+  });
+
+  test("a member whose session the server refuses holds up nobody's sales", async () => {
+    const { owner, member: phone, productId } = await createShopWithMember('cashier');
+    await addCustomer(phone);
+    await deactivateMember(owner, phone);
+    await phone.signIn(phone.contact);
+    await phone.signIn(owner.contact);
+    const sale = await sellProduct(phone, productId);
+
+    await phone.sync();
+
+    expect(await getSyncState(phone, sale.id)).toBe('synced');
+    expect(await listUnsynced(phone)).toMatchObject([{ kind: 'create_customer', awaitedName: 'cashier' }]);
   });
 
   test("a cashier reads neither the owner's figures nor the log", async () => {

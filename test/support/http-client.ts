@@ -39,10 +39,12 @@ export async function createSyncClient(session, storeId) {
   const installationKey = randomBytes(32).toString('hex');
   const registration = await postJson('/devices', { storeId, installationKey, name: 'Test' }, token);
   const query = { storeId, deviceId: registration.body.deviceId ?? randomUUID() };
+  const pushPath = `/sync/push?${new URLSearchParams(query)}`;
   return {
     session,
     storeId,
-    push: (changes) => postJson(`/sync/push?${new URLSearchParams(query)}`, { changes }, token),
+    pushPath,
+    push: (changes, serverUrl) => sendRequest('POST', pushPath, { body: { changes }, token, serverUrl }),
     pull: ({ serverUrl, ...parameters } = {}) =>
       sendRequest('GET', `/sync/pull?${new URLSearchParams({ ...query, ...parameters })}`, {
         token,

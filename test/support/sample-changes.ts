@@ -148,6 +148,14 @@ export const SAMPLE_CHANGES = {
     role: 'cashier',
     buildData: () => ({ ...SHIFT_FIELDS, openedAt: AT, receiptPrefix: 'TST', flows: [], counted: 5000 }),
   },
+  report_restore: {
+    role: 'cashier',
+    buildData: (owner) => ({ id: owner.storeId, fields: { wasRestored: true } }),
+  },
+  dismiss_restore_notice: {
+    role: 'owner',
+    buildData: (owner) => ({ id: owner.storeId, fields: { wasRestored: false } }),
+  },
   update_store: {
     role: 'owner',
     buildData: (owner) => ({ id: owner.storeId, fields: { defaultLowStock: 3 } }),

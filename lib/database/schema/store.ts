@@ -27,6 +27,7 @@ export const stores = sqliteTable('stores', {
   phone: text(),
   address: text(),
   taxNumber: text(),
+  wasRestored: createBooleanColumn(),
   wallets: createJsonColumn<string[]>(),
   receiptFooter: text(),
 });

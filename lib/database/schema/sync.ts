@@ -4,6 +4,7 @@ import type { OpenShift } from '@/domain/records/cash-up';
 import type { ChangeKind } from '@/domain/records/change-kinds';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import type { Ledger } from '@/domain/sync/balances';
+import type { ClockState } from '@/domain/sync/device-clock';
 import type { RecordGroup } from '@/domain/sync/record-groups';
 import type { RefusalReason } from '@/domain/sync/refusal';
 import { createBooleanColumn, createJsonColumn } from '@/lib/database/schema/columns';
@@ -17,6 +18,12 @@ export const deviceState = sqliteTable('device_state', {
   /** Added to the device's clock to get the server's time. */
   clockOffsetMs: integer().notNull(),
   lastStampMs: integer().notNull(),
+  clockSource: text().$type<ClockState['clockSource']>().notNull(),
+  /** One for each route, because a push and a held pull can be answered before and after a restore. */
+  pushCheckpoint: text().notNull(),
+  pullCheckpoint: text().notNull(),
+  /** A reply to a request that was sent before this last rose is dropped. */
+  recoveryCount: integer().notNull(),
   shift: text({ mode: 'json' }).$type<OpenShift>(),
   lastSequence: integer().notNull(),
 });
@@ -30,6 +37,8 @@ export const pullState = sqliteTable('pull_state', {
   heldGroups: createJsonColumn<RecordGroup[]>(),
   /** The groups removed since the last pull, which the next pull takes out of the cursor. */
   droppedGroups: createJsonColumn<RecordGroup[]>(),
+  /** The server was restored, and the device has not finished pulling afresh. */
+  isRecovering: createBooleanColumn(),
   firstSyncedAt: text(),
   lastSyncedAt: text(),
 });

@@ -544,6 +544,7 @@ CREATE TABLE "stores" (
 	"phone" text,
 	"address" text,
 	"tax_number" text,
+	"was_restored" boolean NOT NULL,
 	"wallets" json NOT NULL,
 	"receipt_footer" text,
 	CONSTRAINT "stores_store_id_id_pk" PRIMARY KEY("store_id","id"),
@@ -588,9 +589,17 @@ CREATE TABLE "balances" (
 	CONSTRAINT "balances_store_id_subject_id_ledger_pk" PRIMARY KEY("store_id","subject_id","ledger")
 );
 --> statement-breakpoint
+CREATE TABLE "checkpoints" (
+	"store_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"nonce" bigint NOT NULL,
+	CONSTRAINT "checkpoints_store_id_version_pk" PRIMARY KEY("store_id","version")
+);
+--> statement-breakpoint
 CREATE TABLE "store_counters" (
 	"store_id" uuid PRIMARY KEY NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
+	"nonce" bigint DEFAULT 0 NOT NULL,
 	"type_versions" json DEFAULT '{}'::json NOT NULL,
 	"last_stamp_ms" bigint DEFAULT 0 NOT NULL
 );

@@ -46,6 +46,7 @@ export const stores = pgTable(
     phone: text('phone'),
     address: text('address'),
     taxNumber: text('tax_number'),
+    wasRestored: boolean('was_restored').notNull(),
     wallets: json('wallets').$type<string[]>().notNull(),
     receiptFooter: text('receipt_footer'),
   },

@@ -9,6 +9,8 @@ import { createBigintColumn, createTimestampColumn } from '@/server/database/col
 export const storeCounters = pgTable('store_counters', {
   storeId: uuid('store_id').primaryKey(),
   version: createBigintColumn('version').notNull().default(0),
+  /** Of the latest checkpoint. */
+  nonce: createBigintColumn('nonce').notNull().default(0),
   /** The latest version of each record type. A pull skips the tables that have nothing new. */
   typeVersions: json('type_versions').$type<Partial<Record<RecordType, number>>>().notNull().default({}),
   /** The latest timestamp that the server issued for the store. */
@@ -44,4 +46,14 @@ export const balances = pgTable(
     primaryKey({ columns: [table.storeId, table.subjectId, table.ledger] }),
     index('balances_by_version').on(table.storeId, table.version),
   ],
+);
+
+export const checkpoints = pgTable(
+  'checkpoints',
+  {
+    storeId: uuid('store_id').notNull(),
+    version: createBigintColumn('version').notNull(),
+    nonce: createBigintColumn('nonce').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.storeId, table.version] })],
 );
