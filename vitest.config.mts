@@ -19,6 +19,10 @@ export default defineConfig({
         test: { name: 'services', include: ['test/services/**/*.test.ts'], ...databaseOptions },
       },
       { extends: true, test: { name: 'server', include: ['test/server/**/*.test.ts'], ...databaseOptions } },
+      {
+        extends: true,
+        test: { name: 'build', include: ['test/{build,hermes}/**/*.test.ts'], testTimeout: 300_000 },
+      },
     ],
   },
 });

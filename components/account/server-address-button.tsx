@@ -38,7 +38,7 @@ function ServerAddressSheet({ onClose }: { onClose: () => void }): ReactNode {
 
 export function ServerAddressButton(): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(useDevice().serverUrl === '');
   return (
     <>
       <Button variant="plain" icon="server" label={t('account.server')} onPress={() => setIsOpen(true)} />

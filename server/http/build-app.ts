@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
@@ -29,6 +30,16 @@ export async function buildApp(config: ServerConfig): Promise<App> {
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No route matches the method and URL');
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        upgradeInsecureRequests: null,
+      },
+    },
   });
   await app.register(compress, { encodings: ['gzip'], requestEncodings: ['gzip'], threshold: 300 });
   await app.register(rateLimit, { global: false });

@@ -34,6 +34,8 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
       keyGenerator: (request: FastifyRequest) => getSession(request).userId,
     },
   };
+  // Headers meant for pages would double the data that a till uses.
+  const sharedOptions = { config, helmet: false } as const;
   const heldPulls = new Set<AbortController>();
   let isClosing = false;
   app.addHook('preClose', async () => {
@@ -45,7 +47,7 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
     '/sync/push',
     {
       bodyLimit: LIMITS.pushBodyBytes,
-      config,
+      ...sharedOptions,
       schema: {
         querystring: syncQuerySchema,
         body: pushRequestSchema,
@@ -63,7 +65,7 @@ export function registerSyncRoutes(app: App, context: ServerContext): void {
   app.get(
     '/sync/pull',
     {
-      config,
+      ...sharedOptions,
       schema: {
         querystring: pullQuerySchema,
         response: { 200: pullResponseSchema },

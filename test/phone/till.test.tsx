@@ -4,9 +4,11 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { openActiveStore } from '@/dev/node/sign-in';
+import { fr } from '@/locales/fr/translation';
 import { deleteDraft } from '@/services/drafts';
 
-import { launchApp, signInToSampleShop, tapLabel, tapText } from './support/phone-app';
+import { getDevice, launchApp, openRoute, signInToSampleShop, tapLabel, tapText } from './support/phone-app';
 
 const BREAD_SKU = 'A001';
 
@@ -98,4 +100,37 @@ test('the receipt prints at the chosen paper width', async () => {
   await tapText('Imprimer');
 
   await waitFor(() => expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ width: 227 })));
+});
+
+test('on a full disk the app says that the sale was not saved, and keeps the cart', async () => {
+  const { database } = await openActiveStore(await getDevice());
+  await database.executeStatement(
+    "CREATE TEMP TRIGGER full_disk BEFORE INSERT ON outbox BEGIN SELECT raise(ROLLBACK, 'database or disk is full'); END",
+    [],
+  );
+  await tapText('Pain baguette');
+  await tapText('Encaisser');
+
+  await tapText('Valider la vente');
+
+  expect(await screen.findByText(/^La vente n’est pas enregistrée/)).toBeOnTheScreen();
+  await database.executeStatement('DROP TRIGGER full_disk', []);
+  await tapText('Valider la vente');
+  expect(await screen.findByText('Vente enregistrée')).toBeOnTheScreen();
+});
+
+test('a screen that fails shows a way back and leaves the till working', async () => {
+  const { database } = await openActiveStore(await getDevice());
+  const [[saleId]] = await database.executeStatement(
+    "UPDATE sales SET lines = '[null]' WHERE rowid = 1 RETURNING id",
+    [],
+  );
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  openRoute(`/sales/${saleId}`);
+
+  await screen.findByText(fr.errors.screenFailed);
+  await tapLabel('Retour');
+  consoleError.mockRestore();
+  expect(await screen.findByText('Encaisser')).toBeOnTheScreen();
 });

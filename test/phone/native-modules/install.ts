@@ -17,6 +17,7 @@ jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: 'fr' }],
   getLocales: () => [{ languageCode: 'fr' }],
 }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
 
 jest.mock('expo-constants', () => ({

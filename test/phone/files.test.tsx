@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { strFromU8, unzipSync } from 'fflate';
@@ -52,4 +54,16 @@ test("a day from the system's date picker starts a custom period", async () => {
   await tapText('Appliquer');
 
   expect(await screen.findAllByText(/^15 janv. 2026 – /)).not.toHaveLength(0);
+});
+
+test("a file from the system's picker is previewed, and its cached copy is deleted", async () => {
+  const file = new File(Paths.cache, 'prix.csv');
+  file.write('Nom;Prix\nBissap;250');
+  getDocumentAsync.mockResolvedValueOnce({ assets: [{ name: 'prix.csv', uri: file.uri }] });
+  openRoute('/import/products');
+
+  await tapText('Choisir un fichier');
+
+  expect(await screen.findByText('Importer (1)', {}, { timeout: 60_000 })).toBeOnTheScreen();
+  expect(file.exists).toBe(false);
 });

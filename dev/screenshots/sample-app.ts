@@ -1,0 +1,49 @@
+import { resolve } from 'node:path';
+
+import { chromium, type Page } from '@playwright/test';
+
+import { findChromium } from '@/dev/chromium';
+import { startLocalServer } from '@/dev/local-server';
+import { createTemporaryDatabase } from '@/dev/postgres';
+import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
+import { seedSampleShop } from '@/dev/sample-shop/seed';
+import { startInbox } from '@/dev/stand-ins/inbox';
+
+/** Runs `task` on the production web build, signed in to the sample shop as its owner. */
+export async function withSampleApp(
+  locale: string,
+  task: (page: Page, databaseUrl: string) => Promise<void>,
+): Promise<void> {
+  const { url: databaseUrl, dropDatabase } = await createTemporaryDatabase();
+  await seedSampleShop(databaseUrl, 14);
+  const inbox = await startInbox();
+  const server = await startLocalServer({ databaseUrl, inbox, webDirectory: resolve('dist/web') });
+  const browser = await chromium.launch({ executablePath: findChromium() });
+  try {
+    const context = await browser.newContext({
+      baseURL: server.url,
+      locale,
+      viewport: { width: 360, height: 720 },
+    });
+    const page = await context.newPage();
+    await page.goto('/');
+    await page.locator('[autocomplete=username]').fill(SAMPLE_OWNER.contact);
+    await page.locator('[autocomplete=current-password]').fill(SAMPLE_OWNER.password);
+    await page.keyboard.press('Enter');
+    const codeField = page.locator('[autocomplete=one-time-code]');
+    await codeField.waitFor();
+    await codeField.fill(inbox.getLatestCode(SAMPLE_OWNER.contact));
+    await Promise.all([page.waitForRequest(/\/sync\/pull.*wait=[1-9]/), page.keyboard.press('Enter')]);
+    await task(page, databaseUrl);
+  } finally {
+    await browser.close();
+    await Promise.all([server.close(), inbox.close()]);
+    await dropDatabase();
+  }
+}
+
+export async function openScreen(page: Page, path: string): Promise<void> {
+  await page.goto(path);
+  await page.getByRole('heading').first().waitFor();
+  await page.waitForTimeout(500);
+}
