@@ -70,6 +70,7 @@ export function Screen({
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + FIELD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
+          tabIndex={0}
         >
           <View style={[widthStyle, screenStyles.content]}>{children}</View>
         </KeyboardAwareScrollView>
