@@ -55,6 +55,11 @@ export function trackQueryReads(
   return { ...context, database: context.database.observeReads((tableName) => tableNames.add(tableName)) };
 }
 
+/** A hidden list keeps its pages, and so its scroll position. Any other hidden screen has its placeholder data. */
+function isQueryInUse(query: Query): boolean {
+  return 'getNextPageParam' in query.options ? query.getObserversCount() > 0 : query.isActive();
+}
+
 /** Refreshes only the queries that read one of `writtenTables`. */
 export async function refreshQueries(client: QueryClient, writtenTables: WrittenTables): Promise<void> {
   const filters = {
@@ -65,7 +70,7 @@ export async function refreshQueries(client: QueryClient, writtenTables: Written
   // A query that no screen shows is dropped, so that a form never opens with outdated values.
   client.removeQueries({
     ...filters,
-    predicate: (query) => filters.predicate(query) && query.getObserversCount() === 0,
+    predicate: (query) => filters.predicate(query) && !isQueryInUse(query),
   });
   // Invalidation alone would let a first fetch that started before the write finish with old rows.
   await client.cancelQueries(filters);

@@ -64,6 +64,7 @@ function Bars({ points }: { points: RevenuePoint[] }): ReactNode {
         </View>
         {width > 0 && (
           <BarChart
+            key={width}
             data={points.map((point) => ({
               value: Math.max(0, point.revenue),
               frontColor: point === selected ? palette.action : palette.chartBar,

@@ -19,7 +19,7 @@ import { summarizeDraft } from '@/services/stock/draft-lines';
 
 export function CountsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { formatShortDateTime } = useFormatter();
   const { setDraft } = useDraftAccess('count');
   const [isChoosingScope, setIsChoosingScope] = useState(false);
   const openLineCount = useStoreQuery(summarizeDraft, 'count').data?.lineCount ?? 0;
@@ -54,7 +54,7 @@ export function CountsScreen(): ReactNode {
           <ListRow
             badge={{ icon: 'clipboard-check', hue: 'green' }}
             title={count.category ?? t('counts.wholeShop')}
-            detail={joinDetails([formatDateTime(count.validatedAt), count.authorName])}
+            detail={joinDetails([formatShortDateTime(count.validatedAt), count.authorName])}
             onPress={() => router.push(`/counts/${count.id}`)}
           >
             <Pill hue="slate" label={t('common.lineCount', { count: count.lineCount })} />

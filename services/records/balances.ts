@@ -76,7 +76,7 @@ export async function rebuildBalances(database: Database, keys: BalanceKey[]): P
   await writeBalances(database, fillMissingBalances(keys, stored), entries);
 }
 
-/** A product or customer has a balance as soon as any record refers to it, even before history is pulled. */
+/** A product or customer has a balance once a record refers to it, even before history is pulled. */
 export async function hasHistory(context: { database: Database }, subjectId: string): Promise<boolean> {
   const rows = await context.database.orm.select().from(balances).where(eq(balances.subjectId, subjectId));
   return rows.length > 0;

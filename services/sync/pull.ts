@@ -23,6 +23,8 @@ import { reportTillSynced } from '@/services/sync/till-report';
 const MIN_PAGE_SIZE = 10;
 /** A sale waits while a page is being written, so a slow phone gets smaller pages. */
 const MAX_APPLY_MS = 400;
+/** Below this size a page's fixed cost dominates, so only a failing link makes it smaller. */
+const MIN_EFFICIENT_PAGE_SIZE = 250;
 
 export type PullOptions = { waitSeconds?: number; signal?: AbortSignal };
 
@@ -118,7 +120,8 @@ export async function pullPage(
     const result = await callSyncRoute(context, context.userId, request, async (transaction, page) => {
       const startMs = context.clock.getTimeMs();
       await applyPage(transaction, state, page);
-      limit.recordSuccess(MAX_APPLY_MS / Math.max(1, context.clock.getTimeMs() - startMs));
+      const applyMs = Math.max(1, context.clock.getTimeMs() - startMs);
+      limit.recordSuccess(Math.max(MAX_APPLY_MS / applyMs, MIN_EFFICIENT_PAGE_SIZE / limit.getValue()));
       return { hasMore: page.hasMore };
     });
     if (!result.hasMore) {

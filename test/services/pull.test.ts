@@ -129,3 +129,14 @@ test('pages shrink after a 5xx', async () => {
 
   expect(limit.getValue()).toBe(125);
 });
+
+test('pages stop shrinking on a device that is slow whatever their size', async () => {
+  const { context } = await createOwnerDevice();
+  let timeMs = context.clock.getTimeMs();
+  const slowContext = { ...context, clock: { ...context.clock, getTimeMs: () => (timeMs += 2000) } };
+  const limit = createPullLimit();
+
+  for (let pageIndex = 0; pageIndex < 3; pageIndex += 1) await pullPage(slowContext, limit);
+
+  expect(limit.getValue()).toBe(250);
+});
