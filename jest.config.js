@@ -17,7 +17,8 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/phone/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    // Metro follows the `browser` field of exceljs, which Jest ignores.
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1', '^exceljs$': 'exceljs/dist/exceljs.min.js' },
     setupFilesAfterEnv: ['<rootDir>/test/phone/native-modules/install.ts'],
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
   })),

@@ -20,7 +20,7 @@ beforeEach(async () => {
 test('the workbook is written to a file and handed to the share sheet', async () => {
   await tapText('Excel');
 
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 100_000 });
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   const parts = unzipSync(readFileSync(shareAsync.mock.calls[0][0].slice('file://'.length)));
   expect(strFromU8(parts['xl/sharedStrings.xml'])).toContain('Rapport des ventes');
 });
@@ -64,6 +64,6 @@ test("a file from the system's picker is previewed, and its cached copy is delet
 
   await tapText('Choisir un fichier');
 
-  expect(await screen.findByText('Importer (1)', {}, { timeout: 60_000 })).toBeOnTheScreen();
+  expect(await screen.findByText('Importer (1)')).toBeOnTheScreen();
   expect(file.exists).toBe(false);
 });

@@ -5,7 +5,11 @@ import { createQueryClient, QUERY_KEYS, refreshQueries } from '@/providers/query
 
 async function writeBehindHiddenScreen() {
   const client = createQueryClient();
-  const options = { queryKey: [...QUERY_KEYS.storeData, 'points'], queryFn: async () => 5, placeholderData: keepPreviousData };
+  const options = {
+    queryKey: [...QUERY_KEYS.storeData, 'points'],
+    queryFn: async () => 5,
+    placeholderData: keepPreviousData,
+  };
   client.setQueryData(options.queryKey, 0);
   const hiddenObserver = new QueryObserver(client, { ...options, enabled: false });
   onTestFinished(hiddenObserver.subscribe(() => {}));

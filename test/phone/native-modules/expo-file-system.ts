@@ -1,4 +1,13 @@
-import { existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
@@ -32,6 +41,10 @@ export class Directory extends Entry {
 }
 
 export class File extends Entry {
+  get size() {
+    return statSync(this.path).size;
+  }
+
   move(destination) {
     renameSync(this.path, destination.path);
   }

@@ -97,3 +97,12 @@ globalThis.fetch = (url, options) =>
   );
 
 afterAll(() => rmSync(rootDirectory, { recursive: true }));
+
+// Beside Node's Buffer, which a phone lacks, this library takes Expo's UTF-8-only TextDecoder for a native one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});
