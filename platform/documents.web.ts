@@ -1,5 +1,5 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { proxy } from 'comlink';
+import { getDocumentAsync } from 'expo-document-picker';
 
 import type { Documents } from '@/lib/capabilities';
 import { buildFileName, WORKBOOK_MIME_TYPE } from '@/lib/documents/file-name';

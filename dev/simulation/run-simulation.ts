@@ -13,6 +13,7 @@ import { createRandomProduct, drawWeighted, performShopAction } from '@/dev/simu
 import type { SimulatedServer } from '@/dev/simulation/simulated-server';
 import { findUsableContext, OWNER, recordConfirmedChanges, type World } from '@/dev/simulation/world';
 import { outbox } from '@/lib/database/schema/sync';
+import { hasSession } from '@/services/account/session';
 import { countUnsyncedOnDevice } from '@/services/account/sign-out';
 import { createCustomer } from '@/services/customers/customer-commands';
 import { closeDevice, getStoreDatabase } from '@/services/device';
@@ -117,10 +118,9 @@ async function bringStaffBack({ phones, server }: World): Promise<void> {
   for (const { device, person } of phones) {
     for (const author of [OWNER, person]) {
       const { accounts } = await getDeviceSettings(device);
-      const isAwaited =
-        (await countUnsyncedOnDevice(device)) > 0 &&
-        !accounts.some(({ user }) => user.contact === author.contact);
-      if (isAwaited) await signIn(device, author, server.inbox.getLatestCode);
+      const account = accounts.find(({ user }) => user.contact === author.contact);
+      if (account && (await hasSession(device, account.user.id))) continue;
+      if ((await countUnsyncedOnDevice(device)) > 0) await signIn(device, author, server.inbox.getLatestCode);
     }
   }
 }

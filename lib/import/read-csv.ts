@@ -1,4 +1,5 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import isUtf8 from 'isutf8';
 import { parse } from 'papaparse';
 
 import { LIMITS } from '@/domain/limits';
@@ -10,7 +11,6 @@ import {
   type SpreadsheetResult,
 } from '@/lib/import/sheet';
 import { countMappedFields, detectLayout } from '@/lib/import/sheet-layout';
-import isUtf8 from 'isutf8';
 
 const DELIMITERS = [';', '\t', ',', '|'];
 const SAMPLE_LENGTH = 100_000;

@@ -62,11 +62,13 @@ export async function startRecovery(outerContext: StoreContext, recoveryCount: n
       await restorePendingEntries(database, changes);
 
     const { heldGroups } = await getPullState(database);
-    for (const type of RECORD_TYPES.filter((candidate) =>
-      heldGroups.includes(RECORD_DEFINITIONS[candidate].group),
-    )) {
+    for (const type of RECORD_TYPES) {
+      const { table } = RECORD_TABLES[type];
+      // A group that is not pulled holds only this device's own records, which become local again.
       await database.orm.run(
-        sql`UPDATE ${RECORD_TABLES[type].table} SET version = ${STALE_VERSION} WHERE version > 0`,
+        heldGroups.includes(RECORD_DEFINITIONS[type].group)
+          ? sql`UPDATE ${table} SET version = ${STALE_VERSION} WHERE version > 0`
+          : sql`UPDATE ${table} SET version = 0 WHERE id IN (SELECT recordId FROM outbox WHERE recordType = ${type})`,
       );
     }
     await database.orm.delete(serverBalances);

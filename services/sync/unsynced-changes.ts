@@ -9,8 +9,8 @@ import { createRecordCache } from '@/domain/sync/record-cache';
 import { selectRecords } from '@/lib/database/record-tables';
 import { outbox } from '@/lib/database/schema/sync';
 import type { Page } from '@/lib/database/search';
+import { hasSession } from '@/services/account/session';
 import type { StoreContext } from '@/services/context';
-import { getDeviceSettings } from '@/services/device-settings';
 import { listMembers } from '@/services/store/members';
 import { canDiscardChange, isUnsynced, type OutboxRow } from '@/services/sync/outbox';
 
@@ -60,10 +60,10 @@ export async function listUnsyncedChanges(
   }));
   await cache.preloadRecords(entries.map((entry) => entry.subject));
 
-  const { accounts } = await getDeviceSettings(context);
-  const absentMembers = (await listMembers(context)).filter(
-    (member) => !member.active || !accounts.some(({ user }) => user.id === member.id),
-  );
+  const absentNames = new Map<string, string>();
+  for (const { id, active, displayName } of await listMembers(context)) {
+    if (!active || !(await hasSession(context, id))) absentNames.set(id, displayName);
+  }
 
   return entries.map(({ change, subject }) => {
     const { id, kind, at, state, refusalReason } = change;
@@ -78,9 +78,7 @@ export async function listUnsyncedChanges(
       subjectName: getRecordLabel(record),
       amount: getAmount(cache.findRecord(getOwnKey(change))) ?? getAmount(record),
       canDiscard: canDiscardChange(change),
-      awaitedName: getChangeDefinition(kind).isPayment
-        ? null
-        : (absentMembers.find((member) => member.id === change.authorId)?.displayName ?? null),
+      awaitedName: getChangeDefinition(kind).isPayment ? null : (absentNames.get(change.authorId) ?? null),
     };
   });
 }

@@ -1,8 +1,8 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { listSalePayments, sumPayments } from '@/domain/payments';
 import { computeTender, isTenderValid, suggestTenderedAmounts } from '@/domain/tender';
-import fc from 'fast-check';
 
 const meansArbitrary = fc.constantFrom(
   { method: 'cash' },

@@ -10,7 +10,7 @@ beforeAll(async () => {
   return simulatedServer.close;
 });
 
-test.each([3, 4, 9, 22, 26])('no sale is lost, doubled or diverged with seed %i', async (seed) => {
+test.each([3, 4, 9, 22, 26, 142, 148])('no sale is lost, doubled or diverged with seed %i', async (seed) => {
   const { saleCount, failures } = await runSimulation(simulatedServer, seed);
 
   expect(failures).toEqual([]);
