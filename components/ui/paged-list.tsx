@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
 import { QueryFallback } from '@/components/ui/query-view';
 import { SPACING } from '@/constants/layout';
+import { useIsLocked } from '@/hooks/use-account';
 import type { PagedQueryState } from '@/hooks/use-store-query';
 
 const SCROLL_ANCHORING = { disabled: true };
@@ -70,6 +72,8 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
   ...props
 }: PagedListProps<Item>): ReactNode {
+  const isFocused = useIsFocused();
+  const isLocked = useIsLocked();
   const items = query.error ? undefined : query.data;
   const placeholder = items ? <EmptyState {...emptyState} /> : <QueryFallback query={query} />;
   return (
@@ -77,7 +81,8 @@ export function PagedList<Item extends { id: string }>({
       items={items ?? []}
       getKey={getItemId}
       placeholder={placeholder}
-      onEndReached={query.loadMore}
+      // Hidden rows have no height, so a hidden list would reach its end again after every page.
+      onEndReached={isFocused && !isLocked ? query.loadMore : undefined}
       {...props}
     />
   );

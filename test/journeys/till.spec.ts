@@ -1,3 +1,8 @@
+import { fillShop } from '@/dev/large-shop';
+import { signInToStore } from '@/dev/node/sign-in';
+import { openTemporaryDevice } from '@/dev/node/temporary-device';
+
+import { PASSWORD, readLatestCode } from './screens/account';
 import { openSale } from './screens/sales';
 import { addProduct, expectStock } from './screens/stock';
 import { confirmSale, fillCart, openCheckout, sellForCash, submitCartDiscount } from './screens/till';
@@ -105,4 +110,22 @@ test('voiding a sale with a reason restores the stock', async ({ owner }) => {
   await owner.expectText('Reason: Goods returned');
   await owner.tapButton('Back');
   await expectStock(owner, 'Oil 1 L', 10);
+});
+
+test('the till loads no more products while it is hidden behind the payment', async ({ owner }) => {
+  const till = await openTemporaryDevice(process.env.JOURNEY_APP_URL);
+  const context = await signInToStore(till, { contact: owner.contact, password: PASSWORD }, readLatestCode);
+  await fillShop(context, { productCount: 160, customerCount: 0, saleCount: 0, dayCount: 0 });
+  await till.dispose();
+  await owner.page.goto('/sales/create');
+  await owner.page
+    .getByRole('button', { name: /Stock \d/ })
+    .first()
+    .click();
+
+  await owner.tapButton('Pay');
+  await owner.getButton('Confirm sale').click({ trial: true });
+  await owner.page.waitForTimeout(1500);
+
+  expect(await owner.page.getByText(/^Stock \d/).count()).toBeLessThanOrEqual(60);
 });
