@@ -14,31 +14,42 @@ export function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
 
+/** `value × numerator / denominator` for non-negative integers, exactly. */
+function divideProduct(
+  value: number,
+  numerator: number,
+  denominator: number,
+): { quotient: number; remainder: number } {
+  const product = value * numerator;
+  if (Number.isSafeInteger(product)) {
+    const remainder = product % denominator;
+    return { quotient: (product - remainder) / denominator, remainder };
+  }
+  const largeProduct = BigInt(value) * BigInt(numerator);
+  const divisor = BigInt(denominator);
+  return { quotient: Number(largeProduct / divisor), remainder: Number(largeProduct % divisor) };
+}
+
 /** `value × numerator / denominator` for non-negative integers, exact and rounded half up. */
 export function multiplyByRatio(value: number, numerator: number, denominator: number): number {
-  const dividend = value * numerator * 2 + denominator;
-  if (Number.isSafeInteger(dividend)) return (dividend - (dividend % (denominator * 2))) / (denominator * 2);
-  const divisor = BigInt(denominator);
-  return Number((BigInt(value) * BigInt(numerator) * 2n + divisor) / (divisor * 2n));
+  const { quotient, remainder } = divideProduct(value, numerator, denominator);
+  return remainder * 2 >= denominator ? quotient + 1 : quotient;
 }
 
 /** Splits `amount` in proportion to `weights` by largest remainder. A tie goes to the lower index. */
 export function allocateAmount(amount: Money, weights: number[]): Money[] {
-  const weightSum = BigInt(sumValues(weights));
-  if (amount === 0 || weightSum === 0n) return weights.map(() => 0);
+  const weightSum = sumValues(weights);
+  if (amount === 0 || weightSum === 0) return weights.map(() => 0);
 
-  const shares = weights.map((weight, index) => {
-    const product = BigInt(amount) * BigInt(weight);
-    return { index, floor: Number(product / weightSum), remainder: Number(product % weightSum) };
-  });
-  const leftover = amount - sumValues(shares.map((share) => share.floor));
-  const roundedUpIndexes = new Set(
-    [...shares]
-      .sort((left, right) => right.remainder - left.remainder || left.index - right.index)
-      .slice(0, leftover)
-      .map((share) => share.index),
+  const shares = weights.map((weight, index) =>
+    Object.assign(divideProduct(amount, weight, weightSum), { index }),
   );
-  return shares.map((share) => share.floor + (roundedUpIndexes.has(share.index) ? 1 : 0));
+  const leftover = amount - sumValues(shares.map((share) => share.quotient));
+  const sharesByRemainder = [...shares].sort(
+    (left, right) => right.remainder - left.remainder || left.index - right.index,
+  );
+  for (const share of sharesByRemainder.slice(0, leftover)) share.quotient += 1;
+  return shares.map((share) => share.quotient);
 }
 
 /** Keeps the written number across currencies: 1,180 XOF becomes 1,180.00 NGN. */

@@ -75,7 +75,8 @@ export function defineCreate<Type extends RecordType, Data>(options: {
     computeResult(input) {
       const { change, store } = input;
       const base = createBaseRecord(getRecordId(change), store.id, change.authorId, change.at);
-      const record = { ...options.buildFields(input), ...base } as RecordMap[Type];
+      // In V8, adding fields after a spread takes several times as long as Object.assign.
+      const record = Object.assign({}, options.buildFields(input), base) as RecordMap[Type];
       return { record, activity: options.describeActivity?.(record, input) ?? null };
     },
   };

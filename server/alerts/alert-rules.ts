@@ -1,7 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
 import { indexById } from '@/domain/collections';
-import type { Product } from '@/domain/records/product';
 import {
   canRaiseAlert,
   evaluateCrossing,
@@ -12,7 +11,7 @@ import { getLowStockThreshold } from '@/domain/stock-level';
 import { requireRecord } from '@/domain/sync/change-definition';
 import { createBaseRecord } from '@/domain/sync/record';
 import type { ServerContext } from '@/server/context';
-import { isAnyOf } from '@/server/database/bulk-write';
+import { definePreparedQuery, matchStoreRows } from '@/server/database/prepared-query';
 import { sessions } from '@/server/database/schema/accounts';
 import { products } from '@/server/database/schema/stock';
 import { members, roles, sessionDevices } from '@/server/database/schema/stores';
@@ -20,10 +19,15 @@ import { isMemberRole } from '@/server/stores/memberships';
 import type { RecordRules } from '@/server/sync/record-rules';
 import { loadRecord, type StoreWriter } from '@/server/sync/store-writer';
 
-type WatchedProduct = Pick<
-  Product,
-  'id' | 'name' | 'archived' | 'deleted' | 'tracksStock' | 'lowStockThreshold'
-> & { openAlertId: string | null };
+const selectWatchedProducts = definePreparedQuery((queryable) => {
+  const { id, name, archived, deleted, tracksStock, lowStockThreshold } = products;
+  const openAlertId = sql<string | null>`(
+    SELECT id FROM stock_alerts WHERE store_id = products.store_id AND product_id = products.id AND is_open LIMIT 1)`;
+  return queryable
+    .select({ id, name, archived, deleted, tracksStock, lowStockThreshold, openAlertId })
+    .from(products)
+    .where(matchStoreRows(products, id));
+});
 
 async function pushAlerts(context: ServerContext, push: AlertPush): Promise<void> {
   if (!context.pushSender) return;
@@ -44,14 +48,8 @@ async function updateAlerts(writer: StoreWriter, authorId: string): Promise<void
   if (stocks.length === 0) return;
 
   const store = requireRecord(writer, { type: 'store', id: storeId });
-  const { rows } = await writer.transaction.execute<WatchedProduct>(sql`
-    SELECT id, name, archived, deleted, tracks_stock AS "tracksStock", low_stock_threshold AS "lowStockThreshold",
-      (SELECT id FROM stock_alerts WHERE store_id = ${storeId} AND product_id = products.id AND is_open LIMIT 1) AS "openAlertId"
-    FROM products WHERE store_id = ${storeId} AND ${isAnyOf(
-      products.id,
-      stocks.map((stock) => stock.subjectId),
-    )}`);
-  const productsById = indexById(rows);
+  const ids = stocks.map((stock) => stock.subjectId);
+  const productsById = indexById(await selectWatchedProducts(writer.transaction, { storeId, ids }));
   const alerts: AlertPush['alerts'] = [];
 
   for (const stock of stocks) {

@@ -1,4 +1,5 @@
-import { and, eq, isNull, lt, lte, ne, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, lt, lte, ne, sql } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Client, TokenPair } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
@@ -6,6 +7,7 @@ import { formatTimestamp, type Timestamp } from '@/domain/time';
 import { HOUR_MS } from '@/server/auth/attempt-limits';
 import { generateToken, hashSecret } from '@/server/auth/secrets';
 import type { ServerContext } from '@/server/context';
+import { definePreparedQuery, type PreparedQuery } from '@/server/database/prepared-query';
 import { knownDevices, sessions, tokenPairs } from '@/server/database/schema/accounts';
 
 const LAST_SEEN_PRECISION_MS = 120_000;
@@ -42,14 +44,18 @@ async function issueTokenPair(
   return pair;
 }
 
-async function findTokenPair(context: ServerContext, condition: SQL): Promise<IssuedPair | null> {
-  const [row] = await context.database
-    .select({ pair: tokenPairs, userId: sessions.userId, lastSeenAt: sessions.lastSeenAt })
-    .from(tokenPairs)
-    .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
-    .where(condition);
-  return row ? { ...row.pair, userId: row.userId, lastSeenAt: row.lastSeenAt } : null;
+function definePairQuery(hashColumn: PgColumn): PreparedQuery<IssuedPair[]> {
+  return definePreparedQuery((queryable) =>
+    queryable
+      .select({ ...getTableColumns(tokenPairs), userId: sessions.userId, lastSeenAt: sessions.lastSeenAt })
+      .from(tokenPairs)
+      .innerJoin(sessions, eq(sessions.id, tokenPairs.sessionId))
+      .where(eq(hashColumn, sql.placeholder('hash'))),
+  );
 }
+
+const selectBySessionToken = definePairQuery(tokenPairs.sessionTokenHash);
+const selectByRefreshToken = definePairQuery(tokenPairs.refreshTokenHash);
 
 /** Earlier pairs stay valid until `pair` is first used, because the reply that carried it may have been lost. */
 async function recordFirstUse(context: ServerContext, pair: IssuedPair): Promise<void> {
@@ -112,7 +118,7 @@ export async function authenticateRequest(
   request: { headers: { authorization?: string } },
 ): Promise<Session> {
   const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-  const pair = await findTokenPair(context, eq(tokenPairs.sessionTokenHash, hashSecret(token)));
+  const [pair] = await selectBySessionToken(context.database, { hash: hashSecret(token) });
   if (!pair || pair.supersededAt !== null || isOlderThan(context, pair.issuedAt, SESSION_TOKEN_LIFETIME_MS)) {
     throw createAuthenticationError('The bearer token');
   }
@@ -125,7 +131,7 @@ export async function authenticateRequest(
 }
 
 export async function refreshSession(context: ServerContext, refreshToken: string): Promise<TokenPair> {
-  const pair = await findTokenPair(context, eq(tokenPairs.refreshTokenHash, hashSecret(refreshToken)));
+  const [pair] = await selectByRefreshToken(context.database, { hash: hashSecret(refreshToken) });
   if (!pair || isOlderThan(context, pair.issuedAt, REFRESH_TOKEN_LIFETIME_MS)) {
     throw createAuthenticationError('refreshToken');
   }

@@ -2,6 +2,9 @@ import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '@/server/database/connection';
+import { definePreparedQuery } from '@/server/database/prepared-query';
+
+type RowWriter = (queryable: Queryable, rows: object[]) => Promise<void>;
 
 /** Like `inArray`, but with one parameter however many `ids` there are. */
 export function isAnyOf(column: Column, ids: string[]): SQL {
@@ -9,25 +12,21 @@ export function isAnyOf(column: Column, ids: string[]): SQL {
 }
 
 /**
- * Inserts `rows` with one statement and one JSON parameter.
+ * Returns a function that inserts rows with one statement and one JSON parameter.
  * With `conflictColumns`, a row replaces the existing row that has the same values in them.
  */
-export async function writeRows(
-  queryable: Queryable,
-  table: PgTable,
-  rows: object[],
-  conflictColumns: PgColumn[] = [],
-): Promise<void> {
-  if (rows.length === 0) return;
+export function defineRowWriter(table: PgTable, conflictColumns: PgColumn[] = []): RowWriter {
   const columns = Object.entries(getTableColumns(table));
-  const names = columns.map(([, column]) => `"${column.name}"`);
-  const jsonFields = columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`);
-  const conflictTarget = conflictColumns.map((column) => `"${column.name}"`).join(', ');
-  const assignments = names.map((name) => `${name} = excluded.${name}`).join(', ');
-  const conflictClause = conflictTarget ? `ON CONFLICT (${conflictTarget}) DO UPDATE SET ${assignments}` : '';
-
-  await queryable.execute(sql`
-    INSERT INTO ${table} (${sql.raw(names.join(', '))})
-    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}) AS source(${sql.raw(jsonFields.join(', '))})
-    ${sql.raw(conflictClause)}`);
+  const jsonFields = sql.raw(columns.map(([field, column]) => `"${field}" ${column.getSQLType()}`).join());
+  const source = sql`SELECT * FROM json_to_recordset(${sql.placeholder('rows')}) AS source(${jsonFields})`;
+  const set = Object.fromEntries(
+    columns.map(([field, column]) => [field, sql.raw(`excluded."${column.name}"`)]),
+  );
+  const insertRows = definePreparedQuery((queryable) => {
+    const insert = queryable.insert(table).select(source);
+    return conflictColumns.length > 0 ? insert.onConflictDoUpdate({ target: conflictColumns, set }) : insert;
+  });
+  return async (queryable, rows) => {
+    if (rows.length > 0) await insertRows(queryable, { rows: JSON.stringify(rows) });
+  };
 }

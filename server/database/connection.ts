@@ -2,15 +2,22 @@ import { fileURLToPath } from 'node:url';
 
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import { Client, Pool } from 'pg';
+import type { PgTransactionConfig } from 'drizzle-orm/pg-core';
+import { Client, Pool, type PoolClient } from 'pg';
 
-export type Database = NodePgDatabase;
+import { memoize } from '@/domain/collections';
 
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type Queryable = NodePgDatabase;
 
-export type Queryable = Database | Transaction;
+export type Database = Queryable & { $client: Pool };
+
+/** One connection, on which a transaction is open. */
+export type Transaction = Queryable & { $client: PoolClient };
 
 const MIGRATION_LOCK_ID = 7_420_001;
+
+/** A connection keeps its Drizzle instance, and so its prepared queries, from one transaction to the next. */
+const wrapClient = memoize((client: PoolClient): Transaction => drizzle(client));
 
 export function createPool(databaseUrl: string, onError: (error: Error) => void): Pool {
   const pool = new Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
@@ -18,6 +25,19 @@ export function createPool(databaseUrl: string, onError: (error: Error) => void)
   pool.on('error', onError);
   pool.on('connect', (client) => client.on('error', onError));
   return pool;
+}
+
+export async function runTransaction<Result>(
+  database: Database,
+  task: (transaction: Transaction) => Promise<Result>,
+  config?: PgTransactionConfig,
+): Promise<Result> {
+  const connection = wrapClient(await database.$client.connect());
+  try {
+    return await connection.transaction(() => task(connection), config);
+  } finally {
+    connection.$client.release();
+  }
 }
 
 /** The advisory lock makes processes that start together migrate one after the other. */

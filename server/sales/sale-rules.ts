@@ -15,7 +15,7 @@ export function createSaleRules(sender: DeviceAccess): RecordRules<'sale'> {
       }
       const sentFields = change.data as SaleFields;
       const isUnaltered = sale.createdAt === change.at && sale.businessDay === sentFields.businessDay;
-      return { ...sale, originDeviceId: isUnaltered ? sender.deviceId : null };
+      return Object.assign(sale, { originDeviceId: isUnaltered ? sender.deviceId : null });
     },
   };
 }

@@ -7,6 +7,7 @@ import { isOwner, type RoleAccess } from '@/domain/team-rules';
 import type { Session } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
 import type { Queryable } from '@/server/database/connection';
+import { definePreparedQuery } from '@/server/database/prepared-query';
 import { deletedStores, members, roles, sessionDevices, stores } from '@/server/database/schema/stores';
 
 /** What a session may do in one store. */
@@ -21,6 +22,26 @@ export type StoreAccess = RoleAccess & {
 export type DeviceAccess = StoreAccess & { deviceId: string };
 
 export const isMemberRole = and(eq(roles.storeId, members.storeId), eq(roles.id, members.roleId));
+
+const selectAccess = definePreparedQuery((queryable) =>
+  queryable
+    .select({
+      active: members.active,
+      preset: roles.preset,
+      permissions: roles.permissions,
+      deviceId: sessionDevices.deviceId,
+    })
+    .from(members)
+    .innerJoin(roles, isMemberRole)
+    .leftJoin(
+      sessionDevices,
+      and(
+        eq(sessionDevices.storeId, members.storeId),
+        eq(sessionDevices.sessionId, sql.placeholder('sessionId')),
+      ),
+    )
+    .where(and(eq(members.storeId, sql.placeholder('storeId')), eq(members.id, sql.placeholder('userId')))),
+);
 
 export async function listMemberships(context: ServerContext, userId: string): Promise<Membership[]> {
   return context.database
@@ -61,20 +82,7 @@ export async function getStoreAccess(
   session: Session,
   storeId: string,
 ): Promise<StoreAccess> {
-  const [row] = await queryable
-    .select({
-      active: members.active,
-      preset: roles.preset,
-      permissions: roles.permissions,
-      deviceId: sessionDevices.deviceId,
-    })
-    .from(members)
-    .innerJoin(roles, isMemberRole)
-    .leftJoin(
-      sessionDevices,
-      and(eq(sessionDevices.storeId, members.storeId), eq(sessionDevices.sessionId, session.id)),
-    )
-    .where(and(eq(members.storeId, storeId), eq(members.id, session.userId)));
+  const [row] = await selectAccess(queryable, { storeId, sessionId: session.id, userId: session.userId });
   if (!row) throw await explainMissingAccess(queryable, storeId);
   return { ...row, storeId, userId: session.userId };
 }

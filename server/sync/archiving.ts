@@ -1,13 +1,29 @@
-import { sql } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 
 import type { RecordMap } from '@/domain/records/record-types';
 import type { Ledger } from '@/domain/sync/balances';
-import { isAnyOf } from '@/server/database/bulk-write';
+import { requireRecord } from '@/domain/sync/change-definition';
+import { definePreparedQuery, matchStoreRows, type PreparedQuery } from '@/server/database/prepared-query';
+import { customers } from '@/server/database/schema/sales';
+import { products } from '@/server/database/schema/stock';
 import { selectBalances } from '@/server/sync/balances';
-import { RECORD_TABLES, selectRecords } from '@/server/sync/record-tables';
 import type { StoreWriter } from '@/server/sync/store-writer';
 
 type ArchivableType = 'product' | 'customer';
+
+function defineDeletedIdQuery(table: typeof products | typeof customers): PreparedQuery<{ id: string }[]> {
+  return definePreparedQuery((queryable) =>
+    queryable
+      .select({ id: table.id })
+      .from(table)
+      .where(and(table.deleted, matchStoreRows(table, table.id))),
+  );
+}
+
+const DELETED_ID_QUERIES = {
+  product: defineDeletedIdQuery(products),
+  customer: defineDeletedIdQuery(customers),
+};
 
 export function convertToArchived<Subject extends { deleted: boolean; archived: boolean }>(
   record: Subject,
@@ -21,7 +37,7 @@ export async function archiveIfReferenced<Subject extends RecordMap[ArchivableTy
   record: Subject,
 ): Promise<Subject> {
   if (!record.deleted) return record;
-  const balances = await selectBalances(writer.transaction, writer.storeId, [record.id]);
+  const balances = await selectBalances(writer.transaction, { storeId: writer.storeId, ids: [record.id] });
   return balances.length > 0 ? convertToArchived(record) : record;
 }
 
@@ -35,11 +51,8 @@ export async function restoreReferencedRecords<Type extends ArchivableType>(
     .listChangedBalances()
     .flatMap((balance) => (balance.ledger === ledger ? balance.subjectId : []));
   if (ids.length === 0) return [];
-  const deletedRecords = await selectRecords(
-    writer.transaction,
-    writer.storeId,
-    type,
-    sql`deleted AND ${isAnyOf(RECORD_TABLES[type].table.id, ids)}`,
-  );
-  return deletedRecords.map(convertToArchived);
+  const rows = await DELETED_ID_QUERIES[type](writer.transaction, { storeId: writer.storeId, ids });
+  const keys = rows.map(({ id }) => ({ type, id }));
+  await writer.preloadRecords(keys);
+  return keys.map((key) => convertToArchived(requireRecord(writer, key)));
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 
 import {
   addLedgerEntries,
@@ -7,8 +7,9 @@ import {
   type BalanceChange,
 } from '@/domain/sync/balances';
 import { listLedgerEntries, type Effects } from '@/domain/sync/effects';
-import { isAnyOf, writeRows } from '@/server/database/bulk-write';
+import { defineRowWriter, isAnyOf } from '@/server/database/bulk-write';
 import type { Transaction } from '@/server/database/connection';
+import { definePreparedQuery, matchStoreRows } from '@/server/database/prepared-query';
 import { stockMovements } from '@/server/database/schema/stock';
 import { balances } from '@/server/database/schema/sync';
 
@@ -19,16 +20,13 @@ export const balanceFields = {
   countedAt: balances.countedAt,
 };
 
-export function selectBalances(
-  transaction: Transaction,
-  storeId: string,
-  subjectIds: string[],
-): Promise<Balance[]> {
-  return transaction
-    .select(balanceFields)
-    .from(balances)
-    .where(and(eq(balances.storeId, storeId), isAnyOf(balances.subjectId, subjectIds)));
-}
+export const selectBalances = definePreparedQuery((queryable) =>
+  queryable.select(balanceFields).from(balances).where(matchStoreRows(balances, balances.subjectId)),
+);
+
+const insertMovements = defineRowWriter(stockMovements);
+
+const upsertBalances = defineRowWriter(balances, [balances.storeId, balances.subjectId, balances.ledger]);
 
 async function recomputeStock(
   transaction: Transaction,
@@ -63,18 +61,16 @@ export async function applyEffects(
   const entries = listLedgerEntries(effects);
   if (entries.length === 0) return [];
 
-  await writeRows(
+  await insertMovements(
     transaction,
-    stockMovements,
-    effects.movements.map((movement) => ({ ...movement, storeId })),
+    effects.movements.map((movement) => Object.assign({ storeId }, movement)),
   );
-  const stored = await selectBalances(transaction, storeId, [
-    ...new Set(entries.map((entry) => entry.subjectId)),
-  ]);
+  const ids = [...new Set(entries.map((entry) => entry.subjectId))];
+  const stored = await selectBalances(transaction, { storeId, ids });
   const updated = await addLedgerEntries(fillMissingBalances(entries, stored), entries, (productIds) =>
     recomputeStock(transaction, storeId, productIds),
   );
-  const rows = updated.map((balance) => ({ ...balance, storeId, version: issueVersion() }));
-  await writeRows(transaction, balances, rows, [balances.storeId, balances.subjectId, balances.ledger]);
+  const rows = updated.map((balance) => Object.assign({ storeId, version: issueVersion() }, balance));
+  await upsertBalances(transaction, rows);
   return updated;
 }

@@ -1,14 +1,30 @@
 import { randomInt } from 'node:crypto';
 
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 
 import { ApiError } from '@/domain/api-error';
 import type { Transaction } from '@/server/database/connection';
-import { checkpoints, type storeCounters } from '@/server/database/schema/sync';
+import { definePreparedQuery, matchStoreRows } from '@/server/database/prepared-query';
+import { checkpoints, storeCounters } from '@/server/database/schema/sync';
 
 type Counter = typeof storeCounters.$inferSelect;
 
 const NONCE_RANGE = 2 ** 47;
+
+const storeCheckpoint = definePreparedQuery((queryable) => {
+  const bindField = (name: keyof Counter): SQL => sql`${sql.placeholder(name)}`;
+  const storeId = bindField('storeId');
+  const checkpoint = { version: bindField('version'), nonce: bindField('nonce') };
+  return queryable
+    .with(queryable.$with('checkpoint').as(queryable.insert(checkpoints).values({ storeId, ...checkpoint })))
+    .update(storeCounters)
+    .set({ ...checkpoint, typeVersions: bindField('typeVersions'), lastStampMs: bindField('lastStampMs') })
+    .where(eq(storeCounters.storeId, storeId));
+});
+
+const selectCheckpoints = definePreparedQuery((queryable) =>
+  queryable.select().from(checkpoints).where(matchStoreRows(checkpoints, checkpoints.version)),
+);
 
 /**
  * A checkpoint names one commit of a store by its version and a random nonce. A restored backup lacks the later
@@ -21,12 +37,7 @@ export function formatCheckpoint({ version, nonce }: Pick<Counter, 'version' | '
 /** Gives `counter` a new nonce and stores both. */
 export async function saveCheckpoint(transaction: Transaction, counter: Counter): Promise<void> {
   counter.nonce = randomInt(1, NONCE_RANGE);
-  const { storeId, version, nonce, typeVersions, lastStampMs } = counter;
-  await transaction.execute(sql`
-    WITH checkpoint AS (INSERT INTO checkpoints (store_id, version, nonce) VALUES (${storeId}, ${version}, ${nonce}))
-    UPDATE store_counters
-    SET version = ${version}, nonce = ${nonce}, type_versions = ${JSON.stringify(typeVersions)}, last_stamp_ms = ${lastStampMs}
-    WHERE store_id = ${storeId}`);
+  await storeCheckpoint(transaction, { ...counter, typeVersions: JSON.stringify(counter.typeVersions) });
 }
 
 /** Throws `server_restored` if the device has seen a commit that the store does not have. */
@@ -40,10 +51,7 @@ export async function assertCheckpointsKnown(
     .filter((checkpoint) => checkpoint !== '' && checkpoint !== formatCheckpoint(counter));
   if (earlierCheckpoints.length === 0) return;
   const versions = earlierCheckpoints.map((checkpoint) => parseInt(checkpoint, 36));
-  const rows = await transaction
-    .select()
-    .from(checkpoints)
-    .where(and(eq(checkpoints.storeId, counter.storeId), inArray(checkpoints.version, versions)));
+  const rows = await selectCheckpoints(transaction, { storeId: counter.storeId, ids: versions });
   const unknown = earlierCheckpoints.find((checkpoint) => !rows.map(formatCheckpoint).includes(checkpoint));
   if (unknown) throw new ApiError('server_restored', `The store has no checkpoint ${unknown}`);
 }

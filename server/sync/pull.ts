@@ -5,7 +5,7 @@ import { canReadGroup, RECORD_GROUPS } from '@/domain/sync/record-groups';
 import { formatTimestamp } from '@/domain/time';
 import type { Session } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
-import type { Transaction } from '@/server/database/connection';
+import { runTransaction, type Transaction } from '@/server/database/connection';
 import { storeCounters } from '@/server/database/schema/sync';
 import { assertActive, getDeviceAccess } from '@/server/stores/memberships';
 import { assertCheckpointsKnown, formatCheckpoint } from '@/server/sync/checkpoints';
@@ -93,7 +93,7 @@ export async function pullPage(
   // One snapshot: a row rewritten between two of the page's queries would otherwise be missing from it.
   const config = { isolationLevel: 'repeatable read', accessMode: 'read only' } as const;
   const page = await context.queues.acquire(`read ${session.userId}`, () =>
-    context.database.transaction((transaction) => readPage(transaction, session, query), config),
+    runTransaction(context.database, (transaction) => readPage(transaction, session, query), config),
   );
   return { ...page, serverTime: formatTimestamp(context.clock.getTimeMs()) };
 }

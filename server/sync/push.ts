@@ -1,5 +1,3 @@
-import { and, eq } from 'drizzle-orm';
-
 import { indexById } from '@/domain/collections';
 import type { RecordType } from '@/domain/records/record-types';
 import type { PaidRecord } from '@/domain/records/set-aside';
@@ -28,7 +26,8 @@ import { REFUSAL_STATUSES, RefusalError } from '@/domain/sync/refusal';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
 import type { Session } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
-import { isAnyOf, writeRows } from '@/server/database/bulk-write';
+import { defineRowWriter } from '@/server/database/bulk-write';
+import { definePreparedQuery, matchStoreRows } from '@/server/database/prepared-query';
 import { appliedChanges } from '@/server/database/schema/sync';
 import { getDeviceAccess, type DeviceAccess } from '@/server/stores/memberships';
 import { assertCheckpointsKnown, formatCheckpoint } from '@/server/sync/checkpoints';
@@ -42,6 +41,15 @@ export const acknowledgementFields = {
   status: appliedChanges.status,
   version: appliedChanges.version,
 };
+
+const selectAcknowledgements = definePreparedQuery((queryable) =>
+  queryable
+    .select(acknowledgementFields)
+    .from(appliedChanges)
+    .where(matchStoreRows(appliedChanges, appliedChanges.id)),
+);
+
+const insertAppliedChanges = defineRowWriter(appliedChanges);
 
 function convertToRefusal(id: string, error: unknown): Refusal {
   if (!(error instanceof RefusalError)) throw error;
@@ -107,10 +115,7 @@ async function applyBatch(push: Push, request: PushRequest): Promise<PushRespons
   const { storeId, transaction } = writer;
   const changeIds = request.changes.map((change) => change.id);
   const outcomes = indexById<Acknowledgement | Refusal>(
-    await transaction
-      .select(acknowledgementFields)
-      .from(appliedChanges)
-      .where(and(eq(appliedChanges.storeId, storeId), isAnyOf(appliedChanges.id, changeIds))),
+    await selectAcknowledgements(transaction, { storeId, ids: changeIds }),
   );
 
   const newChanges: Change[] = [];
@@ -129,9 +134,9 @@ async function applyBatch(push: Push, request: PushRequest): Promise<PushRespons
       convertToRefusal(change.id, error),
     );
     outcomes.set(change.id, outcome);
-    if ('version' in outcome) appliedRows.push({ ...outcome, storeId, deviceId: sender.deviceId });
+    if ('version' in outcome) appliedRows.push({ storeId, deviceId: sender.deviceId, ...outcome });
   }
-  await writeRows(transaction, appliedChanges, appliedRows);
+  await insertAppliedChanges(transaction, appliedRows);
   await writer.flushRecords();
   for (const rules of Object.values(ruleSet)) await rules.finishPush?.();
 

@@ -1,10 +1,12 @@
 import { getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
+import { memoize } from '@/domain/collections';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
-import { writeRows } from '@/server/database/bulk-write';
+import { defineRowWriter } from '@/server/database/bulk-write';
 import type { Queryable } from '@/server/database/connection';
+import { definePreparedQuery, matchStoreRows } from '@/server/database/prepared-query';
 import { cashEntries, cashUps } from '@/server/database/schema/cash';
 import { accountEntries, accountReversals } from '@/server/database/schema/credit';
 import { expenses } from '@/server/database/schema/expenses';
@@ -75,7 +77,30 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
 
 const SERVER_ONLY_COLUMNS = ['byteCount', 'foldedName', 'originDeviceId'];
 
-/** The column list is plain SQL, because Drizzle takes longer to build a wide select than PostgreSQL to run it. */
+const getTableAccess = memoize((table: RecordTable<unknown>['table']) => {
+  const fields = Object.entries(getTableColumns(table)).filter(
+    ([name]) => !SERVER_ONLY_COLUMNS.includes(name),
+  );
+  return {
+    fields,
+    selectByIds: definePreparedQuery((queryable) =>
+      queryable.select(Object.fromEntries(fields)).from(table).where(matchStoreRows(table, table.id)),
+    ),
+    upsertRows: defineRowWriter(table, [table.storeId, table.id]),
+  };
+});
+
+export async function selectRecordsByIds<Type extends RecordType>(
+  queryable: Queryable,
+  storeId: string,
+  type: Type,
+  ids: string[],
+): Promise<RecordMap[Type][]> {
+  const rows = await getTableAccess(RECORD_TABLES[type].table).selectByIds(queryable, { storeId, ids });
+  return rows as RecordMap[Type][];
+}
+
+/** Plain SQL, because Drizzle takes longer to build a wide select and map its rows than PostgreSQL to run it. */
 export async function selectRecords<Type extends RecordType>(
   queryable: Queryable,
   storeId: string,
@@ -83,9 +108,7 @@ export async function selectRecords<Type extends RecordType>(
   condition: SQL | undefined,
 ): Promise<RecordMap[Type][]> {
   const { table }: Pick<RecordTable<unknown>, 'table'> = RECORD_TABLES[type];
-  const fields = Object.entries(getTableColumns(table)).filter(
-    ([name]) => !SERVER_ONLY_COLUMNS.includes(name),
-  );
+  const { fields } = getTableAccess(table);
   const columnList = sql.raw(fields.map(([name, column]) => `"${column.name}" AS "${name}"`).join());
   const { rows } = await queryable.execute(
     sql`SELECT ${columnList} FROM ${table} WHERE store_id = ${storeId} AND ${condition ?? sql`true`}`,
@@ -103,10 +126,8 @@ export async function upsertRecords<Type extends RecordType>(
   records: RecordMap[Type][],
 ): Promise<void> {
   const { table, deriveColumns } = RECORD_TABLES[type];
-  const rows = records.map((record) => ({
-    ...record,
-    ...deriveColumns?.(record),
-    byteCount: JSON.stringify(record).length,
-  }));
-  await writeRows(queryable, table, rows, [table.storeId, table.id]);
+  const rows = records.map((record) =>
+    Object.assign({}, record, deriveColumns?.(record), { byteCount: JSON.stringify(record).length }),
+  );
+  await getTableAccess(table).upsertRows(queryable, rows);
 }

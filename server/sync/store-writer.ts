@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import {
   deriveEffects,
@@ -12,13 +12,13 @@ import { combineEffects } from '@/domain/sync/effects';
 import { createRecordCache, type RecordCache } from '@/domain/sync/record-cache';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
 import type { ServerContext } from '@/server/context';
-import { isAnyOf } from '@/server/database/bulk-write';
-import type { Transaction } from '@/server/database/connection';
+import { runTransaction, type Transaction } from '@/server/database/connection';
+import { definePreparedQuery } from '@/server/database/prepared-query';
 import { storeCounters } from '@/server/database/schema/sync';
 import { explainMissingAccess } from '@/server/stores/memberships';
 import { applyEffects } from '@/server/sync/balances';
 import { saveCheckpoint } from '@/server/sync/checkpoints';
-import { RECORD_TABLES, selectRecords, upsertRecords } from '@/server/sync/record-tables';
+import { selectRecordsByIds, upsertRecords } from '@/server/sync/record-tables';
 
 type AfterCommitTask = (context: ServerContext) => Promise<void>;
 
@@ -44,6 +44,14 @@ export type StoreWriter = Pick<RecordCache, 'preloadRecords' | 'findRecord'> & {
 
 type Counter = typeof storeCounters.$inferSelect;
 
+const lockCounter = definePreparedQuery((queryable) =>
+  queryable
+    .select()
+    .from(storeCounters)
+    .where(eq(storeCounters.storeId, sql.placeholder('storeId')))
+    .for('update'),
+);
+
 function createStoreWriter(
   context: ServerContext,
   transaction: Transaction,
@@ -52,9 +60,7 @@ function createStoreWriter(
 ): StoreWriter {
   const { storeId } = counter;
   const changedBalances = new Map<string, BalanceChange>();
-  const cache = createRecordCache((type, ids) =>
-    selectRecords(transaction, storeId, type, isAnyOf(RECORD_TABLES[type].table.id, ids)),
-  );
+  const cache = createRecordCache((type, ids) => selectRecordsByIds(transaction, storeId, type, ids));
 
   function issueVersion(): number {
     counter.version += 1;
@@ -109,13 +115,12 @@ export async function writeToStore<Result>(
   storeId: string,
   write: (writer: StoreWriter) => Promise<Result>,
 ): Promise<Result> {
-  const isStoreCounter = eq(storeCounters.storeId, storeId);
   const afterCommitTasks: AfterCommitTask[] = [];
 
   async function writeInTransaction(
     transaction: Transaction,
   ): Promise<{ result: Result; hasChanged: boolean }> {
-    const [counter] = await transaction.select().from(storeCounters).where(isStoreCounter).for('update');
+    const [counter] = await lockCounter(transaction, { storeId });
     if (!counter) throw await explainMissingAccess(transaction, storeId);
 
     const initialVersion = counter.version;
@@ -129,7 +134,7 @@ export async function writeToStore<Result>(
 
   // A store's writes wait here rather than on its row lock, where each would hold a connection of the pool.
   const outcome = await context.queues.acquire(`write ${storeId}`, () =>
-    context.database.transaction(writeInTransaction),
+    runTransaction(context.database, writeInTransaction),
   );
   if (outcome.hasChanged) context.storeEvents.publishChange(storeId);
   for (const task of afterCommitTasks) task(context).catch(context.logError);
