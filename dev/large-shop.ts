@@ -103,17 +103,16 @@ export async function fillShop(context: StoreContext, size: ShopSize, seed = 1):
   const catalogue: GeneratedCatalogue = { products: [], customers: [] };
   const changes: Change[] = [];
 
-  function pushChanges(): Promise<void> {
+  async function pushChanges(): Promise<void> {
     const request = {
       method: 'POST' as const,
       path: '/sync/push',
       body: { changes: changes.splice(0) },
       responseSchema: pushResponseSchema,
     };
-    return callSyncRoute(context, context.userId, request, async (_context, { outcomes }) => {
-      const failure = outcomes.find((outcome) => outcome.status !== APPLIED_STATUS);
-      if (failure) throw new Error(`A generated change was not applied: ${JSON.stringify(failure)}`);
-    });
+    const { response } = await callSyncRoute(context, context.userId, request);
+    const failure = response.outcomes.find((outcome) => outcome.status !== APPLIED_STATUS);
+    if (failure) throw new Error(`A generated change was not applied: ${JSON.stringify(failure)}`);
   }
 
   for (const change of generateChanges(

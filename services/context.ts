@@ -17,6 +17,8 @@ export type StoreContext = UserContext & {
   database: Database;
   /** Emits when the outbox has something new to send. */
   outboxEvents: Emitter<void>;
+  /** When the member last edited a cart or another draft. */
+  tillActivity: { lastEditMs: number };
 };
 
 /** Every service that `task` calls with the context that it receives joins one transaction. */

@@ -78,7 +78,14 @@ export async function openStore(
   userId: string,
 ): Promise<StoreContext> {
   const database = await getStoreDatabase(device, storeId);
-  return { ...device, storeId, userId, database, outboxEvents: createEmitter() };
+  return {
+    ...device,
+    storeId,
+    userId,
+    database,
+    outboxEvents: createEmitter(),
+    tillActivity: { lastEditMs: 0 },
+  };
 }
 
 /** Call it only on the server's explicit answer that the store was deleted. */

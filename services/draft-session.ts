@@ -17,6 +17,7 @@ export async function openDraftSession(context: StoreContext): Promise<DraftSess
     getDraft: (name) => drafts[name] ?? null,
     setDrafts(changes) {
       Object.assign(drafts, changes);
+      context.tillActivity.lastEditMs = context.clock.getTimeMs();
       changeEvents.emit();
       return saveDrafts(context, changes);
     },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { AccountFrame } from '@/components/account/account-frame';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { Spinner } from '@/components/ui/spinner';
 import { useAction } from '@/hooks/use-action';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { useStoreSession } from '@/providers/store-provider';
@@ -27,7 +27,7 @@ export function FirstSyncScreen(): ReactNode {
           <Button variant="plain" label={t('account.signOut')} onPress={signingOut.run} />
         </>
       ) : (
-        <ActivityIndicator size="large" aria-label={t('common.loading')} />
+        <Spinner size="large" />
       )}
     </AccountFrame>
   );

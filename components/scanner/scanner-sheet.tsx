@@ -7,10 +7,10 @@ import {
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, Platform, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { Sheet } from '@/components/ui/sheet';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { RADIUS } from '@/constants/layout';
 import { normalizeScannedCode } from '@/domain/barcode';
@@ -51,7 +51,7 @@ function Viewfinder({ onScan }: ScannerProps): ReactNode {
   }
 
   if (state === 'unavailable') return <EmptyState icon="camera-off" text={t('scanner.unavailable')} />;
-  if (!permission || state === 'preparing') return <ActivityIndicator aria-label={t('common.loading')} />;
+  if (!permission || state === 'preparing') return <Spinner />;
   if (!permission.granted) {
     const needsSettings = !permission.canAskAgain && Platform.OS !== 'web';
     const action = needsSettings

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Icon, type IconName } from '@/components/ui/icon';
+import { Spinner } from '@/components/ui/spinner';
 import { Text, useColor, type ColorName } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACING } from '@/constants/layout';
@@ -25,7 +25,6 @@ export function Button(props: ButtonProps): ReactNode {
   const palette = usePalette();
   const accentName = isDestructive ? 'red' : 'action';
   const contentColorName = variant === 'filled' ? 'onAction' : accentName;
-  const contentColor = useColor(contentColorName);
   const surfaces: Record<typeof variant, ViewStyle> = {
     filled: { backgroundColor: useColor(accentName) },
     outlined: { backgroundColor: palette.card, borderColor: palette.fieldOutline, borderWidth: 1 },
@@ -39,7 +38,7 @@ export function Button(props: ButtonProps): ReactNode {
       onPress={onPress}
       style={[styles.button, surfaces[variant], isFlexible && styles.flexible]}
     >
-      {isBusy && <ActivityIndicator size={18} color={contentColor} aria-hidden />}
+      {isBusy && <Spinner color={contentColorName} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={contentColorName} size={20} />}
       <Text variant="strong" color={contentColorName} isCentered>
         {label}

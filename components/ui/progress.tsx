@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator, ProgressBar } from 'react-native-paper';
+import { ProgressBar } from 'react-native-paper';
 
 import { Row } from '@/components/ui/layout';
+import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 
 export function Progress({ label, completedShare }: { label: string; completedShare: number }): ReactNode {
   return (
     <>
       <Row>
-        <ActivityIndicator size={18} aria-hidden />
+        <Spinner aria-hidden />
         <Text variant="label">{label}</Text>
       </Row>
       <View>

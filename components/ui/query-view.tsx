@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import { Spinner } from '@/components/ui/spinner';
 import { SPACING } from '@/constants/layout';
 import type { QueryState } from '@/hooks/use-store-query';
 import { describeError } from '@/lib/describe-error';
@@ -23,7 +23,7 @@ export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactN
     );
   }
   if (query.data === null) return <EmptyState icon="help-circle" hue="slate" text={t('errors.notFound')} />;
-  return <ActivityIndicator aria-label={t('common.loading')} style={styles.indicator} />;
+  return <Spinner style={styles.indicator} />;
 }
 
 type QueryViewProps<Data> = { query: QueryState<Data | null>; children: (data: Data) => ReactNode };

@@ -1,10 +1,17 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 
 import { startLocalServer } from '@/dev/local-server';
-import { joinStore, signUpWithStore } from '@/dev/node/sign-in';
+import { joinStore, signUpWithStore, type Person } from '@/dev/node/sign-in';
 import { openTemporaryDevice } from '@/dev/node/temporary-device';
 import { SAMPLE_OWNER, SAMPLE_STAFF } from '@/dev/sample-shop/accounts';
-import { closeDay, createCatalogue, returnFirstLine, sellRandomCart } from '@/dev/sample-shop/trade';
+import {
+  closeDay,
+  createCatalogue,
+  returnFirstLine,
+  sellRandomCart,
+  type Catalogue,
+  type Exaggeration,
+} from '@/dev/sample-shop/trade';
 import { runWeeklyTasks } from '@/dev/sample-shop/weekly-tasks';
 import { createSeededRandom } from '@/dev/seeded-random';
 import { startInbox } from '@/dev/stand-ins/inbox';
@@ -31,11 +38,11 @@ export const SAMPLE_STORE: StoreSetup = {
 async function recordTrade(
   owner: StoreContext,
   staff: StoreContext[],
+  catalogue: Catalogue,
   firstDayMs: number,
   setTime: (timeMs: number) => void,
 ): Promise<void> {
   const random = createSeededRandom(1);
-  const catalogue = await createCatalogue(owner);
   for (let dayMs = firstDayMs; dayMs <= Date.now(); dayMs += DAY_MS) {
     setTime(Math.min(dayMs + 6 * HOUR_MS, Date.now()));
     await openShift(owner, 10_000);
@@ -62,8 +69,20 @@ export async function hasSampleShop(databaseUrl: string): Promise<boolean> {
   return owner !== null;
 }
 
-/** Replays `dayCount` days of trade on a shared phone, against a server whose clock starts in the past. */
-export async function seedSampleShop(databaseUrl: string, dayCount = 60): Promise<void> {
+/**
+ * Replays `dayCount` days of trade on a shared phone, against a server whose clock starts in the past.
+ * With no days, the shop stays empty.
+ */
+export async function seedSampleShop(
+  databaseUrl: string,
+  dayCount = 60,
+  exaggeration: Exaggeration = { nameSuffix: '', priceFactor: 1 },
+): Promise<void> {
+  const { nameSuffix } = exaggeration;
+  const lengthenName = <Named extends Person>(person: Named): Named => ({
+    ...person,
+    displayName: person.displayName + nameSuffix,
+  });
   const firstDayMs = (Math.floor(Date.now() / DAY_MS) - dayCount) * DAY_MS;
   let currentTimeMs = firstDayMs;
   const clock = { getTimeMs: () => currentTimeMs };
@@ -71,12 +90,20 @@ export async function seedSampleShop(databaseUrl: string, dayCount = 60): Promis
   const server = await startLocalServer({ databaseUrl, inbox, clock });
   const device = await openTemporaryDevice(server.url, { clock, deviceName: 'Caisse' });
   try {
-    const owner = await signUpWithStore(device, SAMPLE_OWNER, SAMPLE_STORE, inbox.getLatestCode);
+    const owner = await signUpWithStore(
+      device,
+      lengthenName(SAMPLE_OWNER),
+      { ...SAMPLE_STORE, name: SAMPLE_STORE.name + nameSuffix },
+      inbox.getLatestCode,
+    );
     await updateStore(owner, owner.storeId, { address: 'Médina, Dakar', phone: '77 000 00 00' });
     const staff: StoreContext[] = [];
     for (const person of SAMPLE_STAFF)
-      staff.push(await joinStore(device, person, owner, inbox.getLatestCode));
-    await recordTrade(owner, staff, firstDayMs, (timeMs) => (currentTimeMs = timeMs));
+      staff.push(await joinStore(device, lengthenName(person), owner, inbox.getLatestCode));
+    if (dayCount > 0) {
+      const catalogue = await createCatalogue(owner, exaggeration);
+      await recordTrade(owner, staff, catalogue, firstDayMs, (timeMs) => (currentTimeMs = timeMs));
+    }
     for (const context of [...staff, owner]) await pushAndSignOut(context);
   } finally {
     await Promise.all([device.dispose(), server.close(), inbox.close()]);

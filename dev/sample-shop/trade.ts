@@ -40,9 +40,22 @@ export type Catalogue = {
   customers: { id: string; name: string }[];
 };
 
-export async function createCatalogue(context: StoreContext): Promise<Catalogue> {
+/** Lengthens every name and raises every price, to try the layout. */
+export type Exaggeration = { nameSuffix: string; priceFactor: number };
+
+export async function createCatalogue(
+  context: StoreContext,
+  { nameSuffix, priceFactor }: Exaggeration,
+): Promise<Catalogue> {
   const catalogue: Catalogue = { products: [], customers: [], supplierIds: [] };
-  for (const [index, good] of SAMPLE_GOODS.entries()) {
+  for (const [index, sampleGood] of SAMPLE_GOODS.entries()) {
+    const good = {
+      ...sampleGood,
+      name: sampleGood.name + nameSuffix,
+      salePrice: sampleGood.salePrice * priceFactor,
+      costPrice: sampleGood.costPrice * priceFactor,
+      packs: sampleGood.packs.map((pack) => ({ ...pack, price: pack.price * priceFactor })),
+    };
     const openingStock = Math.round(200 / (index + 1) ** 0.6) * ONE_UNIT;
     const sku = `A${String(index + 1).padStart(3, '0')}`;
     const id = await createProduct(context, {
@@ -54,12 +67,14 @@ export async function createCatalogue(context: StoreContext): Promise<Catalogue>
     });
     catalogue.products.push({ ...good, id, fullStock: openingStock });
   }
-  for (const [index, name] of CUSTOMER_NAMES.entries()) {
+  for (const [index, name] of CUSTOMER_NAMES.map((shortName) => shortName + nameSuffix).entries()) {
     const id = await createCustomer(context, { name, phone: `+22177000000${index}`, note: null });
     catalogue.customers.push({ id, name });
   }
   for (const name of SUPPLIER_NAMES) {
-    catalogue.supplierIds.push(await createSupplier(context, { name, contact: '33 800 00 00', note: null }));
+    catalogue.supplierIds.push(
+      await createSupplier(context, { name: name + nameSuffix, contact: '33 800 00 00', note: null }),
+    );
   }
   return catalogue;
 }

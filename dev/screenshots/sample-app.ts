@@ -4,10 +4,26 @@ import { chromium, type Page } from '@playwright/test';
 
 import { findChromium } from '@/dev/chromium';
 import { startLocalServer } from '@/dev/local-server';
+import type { Person } from '@/dev/node/sign-in';
 import { createTemporaryDatabase } from '@/dev/postgres';
 import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
 import { seedSampleShop } from '@/dev/sample-shop/seed';
-import { startInbox } from '@/dev/stand-ins/inbox';
+import { startInbox, type Inbox } from '@/dev/stand-ins/inbox';
+
+/** Resolves once the store's whole history is on the device. */
+export async function signInOnPage(page: Page, person: Person, inbox: Inbox): Promise<void> {
+  await page.goto('/');
+  await page.locator('[autocomplete=username]').fill(person.contact);
+  await page.locator('[autocomplete=current-password]').fill(person.password);
+  await page.keyboard.press('Enter');
+  const codeField = page.locator('[autocomplete=one-time-code]');
+  await codeField.waitFor();
+  await codeField.fill(inbox.getLatestCode(person.contact));
+  await Promise.all([
+    page.waitForRequest(/\/sync\/pull.*wait=[1-9]/, { timeout: 0 }),
+    page.keyboard.press('Enter'),
+  ]);
+}
 
 /** Runs `task` on the production web build, signed in to the sample shop as its owner. */
 export async function withSampleApp(
@@ -26,14 +42,7 @@ export async function withSampleApp(
       viewport: { width: 360, height: 720 },
     });
     const page = await context.newPage();
-    await page.goto('/');
-    await page.locator('[autocomplete=username]').fill(SAMPLE_OWNER.contact);
-    await page.locator('[autocomplete=current-password]').fill(SAMPLE_OWNER.password);
-    await page.keyboard.press('Enter');
-    const codeField = page.locator('[autocomplete=one-time-code]');
-    await codeField.waitFor();
-    await codeField.fill(inbox.getLatestCode(SAMPLE_OWNER.contact));
-    await Promise.all([page.waitForRequest(/\/sync\/pull.*wait=[1-9]/), page.keyboard.press('Enter')]);
+    await signInOnPage(page, SAMPLE_OWNER, inbox);
     await task(page, databaseUrl);
   } finally {
     await browser.close();

@@ -1,6 +1,7 @@
 import { getTableName, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { memoize } from '@/domain/collections';
 import type { Database } from '@/lib/database/database';
 import { encodeValue, listColumns } from '@/lib/database/table-access';
 
@@ -12,6 +13,19 @@ export function isAnyOf(column: Column, values: (string | number)[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
+/** Each statement ends where the action of its `ON CONFLICT` clause begins. */
+const getInsertStatements = memoize((table: SQLiteTable) => {
+  const names = listColumns(table).map(([name]) => `"${name}"`);
+  const target = `INSERT INTO ${getTableName(table)} (${names.join()})`;
+  return {
+    insertOne: `${target} VALUES (${names.map(() => '?').join()}) ON CONFLICT `,
+    // Without the materialized JSONB, SQLite would write out and parse each row again for every column.
+    insertMany: `${target} WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
+      SELECT ${names.map((_name, index) => `cells ->> '$[${index}]'`).join()} FROM source WHERE true ON CONFLICT `,
+    replaceAction: `DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join()}`,
+  };
+});
+
 /** Inserts `rows` with one statement, because each statement costs a call into native code or a worker. */
 async function insertRows(
   database: Database,
@@ -22,28 +36,19 @@ async function insertRows(
   const [firstRow] = rows as Record<string, unknown>[];
   if (!firstRow) return;
   const columns = listColumns(table);
-  const target = `INSERT INTO ${getTableName(table)} (${columns.map(([name]) => `"${name}"`).join()})`;
+  const { insertOne, insertMany } = getInsertStatements(table);
   if (rows.length === 1) {
     const values = columns.map(([name, column]) => encodeValue(column, firstRow[name]));
-    await database.executeStatement(
-      `${target} VALUES (${values.map(() => '?').join()}) ON CONFLICT ${conflictAction}`,
-      values,
-    );
+    await database.executeStatement(insertOne + conflictAction, values);
     return;
   }
-  // Without the materialized JSONB, SQLite would write out and parse each row again for every column.
-  await database.executeStatement(
-    `${target} WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-     SELECT ${columns.map((_column, index) => `cells ->> '$[${index}]'`).join()} FROM source
-     WHERE true ON CONFLICT ${conflictAction}`,
-    [JSON.stringify((rows as Record<string, unknown>[]).map((row) => columns.map(([name]) => row[name])))],
-  );
+  const names = columns.map(([name]) => name);
+  const cells = (rows as Record<string, unknown>[]).map((row) => names.map((name) => row[name]));
+  await database.executeStatement(insertMany + conflictAction, [JSON.stringify(cells)]);
 }
 
-export async function upsertRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
-  if (rows.length === 0) return;
-  const assignments = listColumns(table).map(([name]) => `"${name}" = excluded."${name}"`);
-  await insertRows(database, table, rows, `DO UPDATE SET ${assignments.join()}`);
+export function upsertRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
+  return insertRows(database, table, rows, getInsertStatements(table).replaceAction);
 }
 
 export function insertMissingRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {

@@ -7,6 +7,7 @@ import { createSerialQueue } from '@/lib/serial-queue';
 
 const WRITTEN_TABLE = /^\s*(?:insert(?: or \w+)? into|update|delete from) "?(\w+)/i;
 const READ_TABLES = /\b(?:from|join) "?(\w+)/gi;
+const MAX_IDLE_CHECK_COUNT = 100;
 
 type ExecuteStatement = SqlDriver['executeStatement'];
 
@@ -21,6 +22,8 @@ export type Database = {
   runTransaction: <Result>(task: (database: Database) => Promise<Result>) => Promise<Result>;
   /** Returns a view of this database that reports each table that a statement reads. */
   observeReads: (onRead: (tableName: string) => void) => Database;
+  /** Lets other callers finish their sequences of statements. A long background write calls it first. */
+  waitUntilIdle: () => Promise<void>;
   addWriteListener: (listener: (tableNames: WrittenTables) => void) => Unsubscribe;
   /** Tells the write listeners that another connection may have written any table. */
   reportExternalWrite: () => void;
@@ -30,6 +33,7 @@ export type Database = {
 export function createDatabase(driver: SqlDriver): Database {
   const enqueue = createSerialQueue();
   const writeEvents = createEmitter<WrittenTables>();
+  let taskCount = 0;
 
   function createView(
     executeStatement: ExecuteStatement,
@@ -49,6 +53,7 @@ export function createDatabase(driver: SqlDriver): Database {
           },
           (task) => runTransaction((transaction) => task(transaction.observeReads(onRead))),
         ),
+      waitUntilIdle,
       addWriteListener: writeEvents.addListener,
       reportExternalWrite: () => writeEvents.emit('all'),
       close: () => enqueue(driver.close),
@@ -59,6 +64,7 @@ export function createDatabase(driver: SqlDriver): Database {
   async function runExclusively<Result>(
     task: (execute: ExecuteStatement) => Promise<Result>,
   ): Promise<Result> {
+    taskCount += 1;
     const writtenTables = new Set<string>();
     const result = await enqueue(() =>
       task((sql, parameters) => {
@@ -69,6 +75,15 @@ export function createDatabase(driver: SqlDriver): Database {
     );
     if (writtenTables.size > 0) writeEvents.emit(writtenTables);
     return result;
+  }
+
+  async function waitUntilIdle(): Promise<void> {
+    for (let checkCount = 0; checkCount < MAX_IDLE_CHECK_COUNT; checkCount += 1) {
+      const earlierTaskCount = taskCount;
+      // While this statement makes its round trip, a caller whose last one has returned queues its next.
+      await enqueue(() => driver.executeStatement('SELECT 1', []));
+      if (taskCount === earlierTaskCount) return;
+    }
   }
 
   function runTransaction<Result>(task: (database: Database) => Promise<Result>): Promise<Result> {

@@ -1,5 +1,6 @@
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { memoize } from '@/domain/collections';
 import { parseReceiptNumber } from '@/domain/receipt-number';
 import type { RecordMap, RecordType } from '@/domain/records/record-types';
 import { foldText } from '@/domain/text';
@@ -83,13 +84,17 @@ export const RECORD_TABLES: { [Type in RecordType]: RecordTable<RecordMap[Type]>
   activity: { table: activityEntries },
 };
 
+const listRecordColumns = memoize((table: SQLiteTable) =>
+  listColumns(table).filter(([name]) => !DERIVED_COLUMNS.some((derived) => derived === name)),
+);
+
 export async function selectRecords<Type extends RecordType>(
   database: Database,
   type: Type,
   ids: string[],
 ): Promise<RecordMap[Type][]> {
   const { table }: Pick<RecordTable<unknown>, 'table'> = RECORD_TABLES[type];
-  const columns = listColumns(table).filter(([name]) => !DERIVED_COLUMNS.some((derived) => derived === name));
+  const columns = listRecordColumns(table);
   const rows = await selectRows(database, table, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)], columns);
   return rows as RecordMap[Type][];
 }
@@ -100,6 +105,6 @@ export function upsertRecords<Type extends RecordType>(
   records: RecordMap[Type][],
 ): Promise<void> {
   const { table, deriveColumns } = RECORD_TABLES[type];
-  const rows = records.map((record) => ({ ...record, ...deriveColumns?.(record) }));
+  const rows = records.map((record) => Object.assign({}, record, deriveColumns?.(record)));
   return upsertRows(database, table, rows);
 }

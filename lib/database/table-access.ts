@@ -1,18 +1,19 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
+import { memoize } from '@/domain/collections';
 import type { Database } from '@/lib/database/database';
 import type { SqlValue } from '@/lib/database/driver';
 
 type ColumnEntry = [name: string, column: SQLiteColumn];
 
-const columnsByTable = new WeakMap<SQLiteTable, ColumnEntry[]>();
+export const listColumns = memoize((table: SQLiteTable): ColumnEntry[] =>
+  Object.entries(getTableColumns(table)),
+);
 
-export function listColumns(table: SQLiteTable): ColumnEntry[] {
-  const columns = columnsByTable.get(table) ?? Object.entries(getTableColumns(table));
-  columnsByTable.set(table, columns);
-  return columns;
-}
+const joinColumnNames = memoize((columns: ColumnEntry[]) =>
+  columns.map(([name, column]) => `${getTableName(column.table)}."${name}"`).join(),
+);
 
 export function encodeValue(column: SQLiteColumn, value: unknown): SqlValue {
   return value === null || value === undefined ? null : (column.mapToDriverValue(value) as SqlValue);
@@ -29,9 +30,8 @@ export async function selectRows<Table extends SQLiteTable>(
   parameters: SqlValue[] = [],
   columns = listColumns(table),
 ): Promise<Table['$inferSelect'][]> {
-  const names = columns.map(([name]) => `${getTableName(table)}."${name}"`).join();
   const rows = await database.executeStatement(
-    `SELECT ${names} FROM ${getTableName(table)} ${clause}`,
+    `SELECT ${joinColumnNames(columns)} FROM ${getTableName(table)} ${clause}`,
     parameters,
   );
   return rows.map((values) => {

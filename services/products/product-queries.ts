@@ -54,8 +54,9 @@ export async function selectProducts(
   context: StoreContext,
   condition: SQL | undefined,
   page?: Page,
+  knownStore?: Store,
 ): Promise<StockedProduct[]> {
-  const store = await getStore(context);
+  const store = knownStore ?? (await getStore(context));
   const query = context.database.orm
     .select({ product: products, stockQty })
     .from(products)
@@ -86,7 +87,8 @@ export async function listProducts(
   search: ProductSearch,
   page: Page,
 ): Promise<StockedProduct[]> {
-  return selectProducts(context, matchProductSearch(search, await getStore(context)), page);
+  const store = await getStore(context);
+  return selectProducts(context, matchProductSearch(search, store), page, store);
 }
 
 export function listProductsByIds(context: StoreContext, productIds: string[]): Promise<StockedProduct[]> {

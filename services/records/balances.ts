@@ -10,6 +10,7 @@ import {
 } from '@/domain/sync/balances';
 import { IN_JSON_ARRAY, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
+import { matchMovements } from '@/lib/database/movement-rows';
 import { balances, pendingEntries, serverBalances } from '@/lib/database/schema/sync';
 import { selectRows } from '@/lib/database/table-access';
 
@@ -18,7 +19,8 @@ export type PendingEntry = LedgerEntry & { sequence: number };
 async function recomputeStock(database: Database, productIds: string[]): Promise<Balance[]> {
   const rows = await database.orm.values<[string, string, number]>(sql`
     SELECT latest.productId, latest.at, latest.counted + (
-      SELECT coalesce(sum(delta), 0) FROM stock_movements WHERE productId = latest.productId AND at > latest.at)
+      SELECT coalesce(sum(delta), 0) FROM stock_movements
+      WHERE ${matchMovements(sql`latest.productId`, sql`latest.at`)} AND at != latest.at)
     FROM (
       SELECT *, row_number() OVER (PARTITION BY productId ORDER BY at DESC, refId DESC) AS recency
       FROM stock_movements INDEXED BY stock_movements_by_count

@@ -22,7 +22,7 @@ import { updateLocalAlerts } from '@/services/alerts/local-alerts';
 import { runInTransaction, type StoreContext } from '@/services/context';
 import { addPendingEntries, type PendingEntry } from '@/services/records/balances';
 import { storeRecords } from '@/services/records/store-records';
-import { getWorkspace } from '@/services/store/workspace';
+import { getWorkspace, type Workspace } from '@/services/store/workspace';
 import { getDeviceState, updateDeviceState } from '@/services/sync/device-state';
 import { buildOutboxRow, type OutboxRow } from '@/services/sync/outbox';
 
@@ -36,9 +36,13 @@ function isEmptyEdit({ data }: ChangeDraft): boolean {
   return 'fields' in data && Object.keys(data.fields).length === 0;
 }
 
-async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promise<void> {
+async function writeChanges(
+  context: StoreContext,
+  drafts: ChangeDraft[],
+  workspace?: Workspace,
+): Promise<void> {
   const { database, userId } = context;
-  const { store, role } = await getWorkspace(context);
+  const { store, role } = workspace ?? (await getWorkspace(context));
   const state = await getDeviceState(database);
   let clock: ClockState = state;
 
@@ -76,7 +80,10 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
     shift &&= { ...shift, flows: sumFlows([...shift.flows, ...effects.moneyFlows]) };
   }
 
-  for (const [type, records] of cache.takeModifiedRecords()) await storeRecords(database, type, records);
+  for (const [type, records] of cache.takeModifiedRecords()) {
+    const replacedIds = baseRows.flatMap((row) => (row.type === type ? row.id : []));
+    await storeRecords(database, type, records, replacedIds);
+  }
   await updateLocalAlerts(
     database,
     store,
@@ -95,10 +102,15 @@ async function writeChanges(context: StoreContext, drafts: ChangeDraft[]): Promi
 /**
  * The one write path: stores the changes' records, effects and outbox rows in one transaction.
  * Creating a record that exists does nothing. Throws `RefusalError` for what the server would refuse.
+ * `workspace` spares reading it again, if the caller has read it in the same transaction.
  */
-export async function commitChanges(context: StoreContext, drafts: ChangeDraft[]): Promise<void> {
+export async function commitChanges(
+  context: StoreContext,
+  drafts: ChangeDraft[],
+  workspace?: Workspace,
+): Promise<void> {
   const effectiveDrafts = drafts.filter((draft) => !isEmptyEdit(draft));
   if (effectiveDrafts.length === 0) return;
-  await runInTransaction(context, (transaction) => writeChanges(transaction, effectiveDrafts));
+  await runInTransaction(context, (transaction) => writeChanges(transaction, effectiveDrafts, workspace));
   context.outboxEvents.emit();
 }

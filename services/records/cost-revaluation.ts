@@ -6,11 +6,10 @@ import { deriveEffects } from '@/domain/records/record-types';
 import type { CostEntry } from '@/domain/sync/effects';
 import type { Timestamp } from '@/domain/time';
 import type { Database } from '@/lib/database/database';
+import { END_OF_TIME, matchMovements } from '@/lib/database/movement-rows';
 import { saleReturns, saleVoids } from '@/lib/database/schema/sales';
 import { isCostInEffect } from '@/services/products/costs';
 import { accumulateTotals, loadCostTimelines, type SaleSpan } from '@/services/records/totals';
-
-const END_OF_TIME = '9999';
 
 /** A cost reaches the sales after it, and the earlier ones too if it is the product's first. */
 async function listAffectedSpans(
@@ -18,7 +17,8 @@ async function listAffectedSpans(
   costs: CostEntry[],
 ): Promise<(SaleSpan & { hasMovements: boolean })[]> {
   const rows = await database.orm.values<[string, Timestamp, number]>(sql`
-    SELECT *, EXISTS (SELECT 1 FROM stock_movements WHERE productId = span.productId AND at >= firstAt AND reason = 'sale')
+    SELECT *, EXISTS (
+      SELECT 1 FROM stock_movements WHERE ${matchMovements(sql`span.productId`, sql`firstAt`)} AND reason = 'sale')
     FROM (
       SELECT productId,
         iif(EXISTS (
@@ -39,7 +39,7 @@ async function listAffectedSpans(
 async function listSoldLines(database: Database, { productId, firstAt }: SaleSpan): Promise<SoldLine[]> {
   const rows = await database.orm.values<[Timestamp, number, string, SoldLine['currency']]>(sql`
     SELECT at, -delta, businessDay, currency FROM stock_movements JOIN sales ON sales.id = refId
-    WHERE productId = ${productId} AND at >= ${firstAt} AND reason = 'sale'`);
+    WHERE ${matchMovements(productId, firstAt)} AND reason = 'sale'`);
   return rows.map(([at, qty, businessDay, currency]) => ({ productId, at, qty, businessDay, currency }));
 }
 

@@ -7,20 +7,20 @@ import {
 import { negateEffects } from '@/domain/sync/effects';
 import { deleteRows, isAnyOf, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
+import { deleteMovements, upsertMovements } from '@/lib/database/movement-rows';
 import { RECORD_TABLES, selectRecords, upsertRecords } from '@/lib/database/record-tables';
 import { debtEntries } from '@/lib/database/schema/credit';
-import { costEntries, stockMovements } from '@/lib/database/schema/stock';
+import { costEntries } from '@/lib/database/schema/stock';
 import { revalueSales } from '@/services/records/cost-revaluation';
 import { addTotals } from '@/services/records/totals';
 
 async function removeStoredEffects(database: Database, type: RecordType, ids: string[]): Promise<void> {
-  if (!RECORD_DEFINITIONS[type].deriveEffects) return;
+  if (ids.length === 0 || !RECORD_DEFINITIONS[type].deriveEffects) return;
   const storedRecords = await selectRecords(database, type, ids);
   if (storedRecords.length === 0) return;
   const effects = deriveEffects(type, storedRecords);
   await addTotals(database, negateEffects(effects));
-  const { productId, at, refId, reason } = stockMovements;
-  await deleteRows(database, stockMovements, effects.movements, [productId, at, refId, reason]);
+  await deleteMovements(database, effects.movements);
   await deleteRows(database, debtEntries, effects.debtEntries, [
     debtEntries.customerId,
     debtEntries.at,
@@ -33,20 +33,20 @@ async function removeStoredEffects(database: Database, type: RecordType, ids: st
   );
 }
 
-/** Stores records, made here or pulled: takes back the stored versions' effects and adds the new ones'. */
+/**
+ * Stores records, made here or pulled: takes back the stored versions' effects and adds the new ones'.
+ * Only the records in `replacedIds` may have a stored version.
+ */
 export async function storeRecords<Type extends RecordType>(
   database: Database,
   type: Type,
   records: RecordMap[Type][],
+  replacedIds = records.map((record) => record.id),
 ): Promise<void> {
-  await removeStoredEffects(
-    database,
-    type,
-    records.map((record) => record.id),
-  );
+  await removeStoredEffects(database, type, replacedIds);
   await upsertRecords(database, type, records);
   const effects = deriveEffects(type, records);
-  await upsertRows(database, stockMovements, effects.movements);
+  await upsertMovements(database, effects.movements);
   await upsertRows(database, debtEntries, effects.debtEntries);
   await revalueSales(database, effects.costs, () => upsertRows(database, costEntries, effects.costs));
   await addTotals(database, effects);

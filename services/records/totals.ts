@@ -1,7 +1,7 @@
 import { groupItems } from '@/domain/collections';
 import { computeSoldCost, type ExactCost, type SoldLine } from '@/domain/cost-of-goods';
 import type { CurrencyCode } from '@/domain/currencies';
-import type { Money } from '@/domain/money';
+import { sumValues, type Money } from '@/domain/money';
 import type { Quantity } from '@/domain/quantity';
 import type { CostEntry, DailyTotal, Effects, ProductTotal } from '@/domain/sync/effects';
 import type { BusinessDay, Timestamp } from '@/domain/time';
@@ -56,41 +56,52 @@ function listSaleSpans(lines: SoldLine[]): SaleSpan[] {
 
 type CostedTotal = Omit<ProductTotal, 'at' | 'currency'> & ExactCost;
 
+/** Groups by one key after the other, which is several times faster than by a key that joins them. */
+function groupByKeys<Item>(items: Item[], getKeys: ((item: Item) => string)[]): [Item, ...Item[]][] {
+  let groups = [items];
+  for (const getKey of getKeys) groups = groups.flatMap((group) => [...groupItems(group, getKey).values()]);
+  return groups as [Item, ...Item[]][];
+}
+
 function sumByPeriod(
   lines: CostedTotal[],
   getPeriod: (day: BusinessDay) => string,
 ): (CostedTotal & { period: string })[] {
-  const sums = new Map<string, CostedTotal & { period: string }>();
-  for (const line of lines) {
-    const { businessDay, productId } = line;
-    const period = getPeriod(businessDay);
-    const sum = sums.get(period + productId) ?? {
-      period,
-      businessDay,
-      productId,
-      lineCount: 0,
-      qty: 0,
-      revenue: 0,
-      vat: 0,
-      cost: 0,
-      costFraction: 0,
-    };
-    for (const name of ['lineCount', 'qty', 'revenue', 'vat', 'cost', 'costFraction'] as const)
-      sum[name] += line[name];
-    sums.set(period + productId, sum);
-  }
-  return [...sums.values()];
+  return groupByKeys(lines, [(line) => getPeriod(line.businessDay), (line) => line.productId]).map(
+    (group) => {
+      const { businessDay, productId } = group[0];
+      const period = getPeriod(businessDay);
+      const sum = {
+        period,
+        businessDay,
+        productId,
+        lineCount: 0,
+        qty: 0,
+        revenue: 0,
+        vat: 0,
+        cost: 0,
+        costFraction: 0,
+      };
+      for (const line of group) {
+        sum.lineCount += line.lineCount;
+        sum.qty += line.qty;
+        sum.revenue += line.revenue;
+        sum.vat += line.vat;
+        sum.cost += line.cost;
+        sum.costFraction += line.costFraction;
+      }
+      return sum;
+    },
+  );
 }
 
 function sumDailyTotals(totals: DailyTotal[]): DailyTotal[] {
-  const sums = new Map<string, DailyTotal>();
-  for (const total of totals) {
-    const key = `${total.businessDay} ${total.metric} ${total.dimension}`;
-    const sum = sums.get(key);
-    if (sum) sum.amount += total.amount;
-    else sums.set(key, { ...total });
-  }
-  return [...sums.values()];
+  const groups = groupByKeys(totals, [
+    (total) => total.businessDay,
+    (total) => total.metric,
+    (total) => total.dimension,
+  ]);
+  return groups.map((group) => ({ ...group[0], amount: sumValues(group.map((total) => total.amount)) }));
 }
 
 /** Summing first spares SQLite one update for each line of a pulled page. */

@@ -5,6 +5,7 @@ import { shiftDay, type DayRange } from '@/domain/periods';
 import type { Quantity } from '@/domain/quantity';
 import { computeCostValue } from '@/domain/records/product-cost';
 import { convertLocalDateTime } from '@/domain/time';
+import { matchMovements } from '@/lib/database/movement-rows';
 import { ALL_ROWS } from '@/lib/database/search';
 import { buildTable, type ColumnSource, type ReportContent } from '@/lib/reports/report';
 import type { StoreContext } from '@/services/context';
@@ -26,7 +27,7 @@ async function listStockFlows(context: StoreContext, range: DayRange): Promise<S
     SELECT products.id, name,
       coalesce(sum(delta) FILTER (WHERE reason = 'delivery' OR (reason = 'void' AND delta < 0)), 0),
       coalesce(sum(-delta) FILTER (WHERE reason IN ('sale', 'return') OR (reason = 'void' AND delta > 0)), 0)
-    FROM products LEFT JOIN stock_movements ON productId = products.id AND at >= ${start} AND at < ${end}
+    FROM products LEFT JOIN stock_movements ON ${matchMovements(sql`products.id`, start, end)} AND at != ${end}
     WHERE NOT deleted AND tracksStock GROUP BY products.id ORDER BY foldedName`);
   const productIds = rows.map(([id]) => id);
   const openings = await listStockBefore(context, productIds, start);

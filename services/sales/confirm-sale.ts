@@ -37,7 +37,8 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, tender
     const [existingSale] = await selectRecords(database, 'sale', [draft.saleId]);
     if (existingSale) return;
 
-    const { store, role } = await getWorkspace(context);
+    const workspace = await getWorkspace(context);
+    const { store, role } = workspace;
     if (draft.currency !== store.currency) throw new FieldError('currency', 'out_of_range');
     await assertValidCart(context, draft.cart, store);
     if (exceedsDiscountCeiling(draft.cart, store, role.maxDiscountPct))
@@ -54,7 +55,7 @@ export function confirmSale(outerContext: StoreContext, draft: CartDraft, tender
     if (!isTenderValid(data)) throw new FieldError('tendered', 'out_of_range');
 
     await updateDeviceState(database, { receiptCounter });
-    await commitChanges(context, [{ kind: 'create_sale', id: draft.saleId, data }]);
+    await commitChanges(context, [{ kind: 'create_sale', id: draft.saleId, data }], workspace);
     await deleteDraft(context, 'cart');
   });
 }

@@ -43,10 +43,13 @@ export async function listTillProducts(
   search: TillSearch,
   page: Page,
 ): Promise<StockedProduct[]> {
-  const isMatch = matchProductSearch(search, await getStore(context));
+  const store = await getStore(context);
+  const isMatch = matchProductSearch(search, store);
   const isBestSeller = isAnyOf(products.id, search.bestSellerIds);
   // The unary + keeps SQLite from scanning the name index instead of looking up the ids.
-  const matchesById = indexById(await selectProducts(context, and(isBestSeller, sql`+(${isMatch})`)));
+  const matchesById = indexById(
+    await selectProducts(context, and(isBestSeller, sql`+(${isMatch})`), undefined, store),
+  );
   const bestSellers = search.bestSellerIds.flatMap((id) => matchesById.get(id) ?? []);
 
   const leading = bestSellers.slice(page.offset, page.offset + page.limit);
@@ -54,5 +57,5 @@ export async function listTillProducts(
     offset: Math.max(0, page.offset - bestSellers.length),
     limit: page.limit - leading.length,
   };
-  return [...leading, ...(await selectProducts(context, and(isMatch, not(isBestSeller)), otherPage))];
+  return [...leading, ...(await selectProducts(context, and(isMatch, not(isBestSeller)), otherPage, store))];
 }

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, isNotNull } from 'drizzle-orm';
+import { desc, isNotNull } from 'drizzle-orm';
 
 import { indexById } from '@/domain/collections';
 import type { Quantity } from '@/domain/quantity';
@@ -8,6 +8,7 @@ import type { AdjustmentCause } from '@/domain/records/stock-adjustment';
 import type { RecordKey } from '@/domain/sync/change-definition';
 import type { StockMovement } from '@/domain/sync/effects';
 import { createRecordCache } from '@/domain/sync/record-cache';
+import { matchMovements } from '@/lib/database/movement-rows';
 import { selectRecords } from '@/lib/database/record-tables';
 import { stockMovements } from '@/lib/database/schema/stock';
 import type { Page } from '@/lib/database/search';
@@ -32,8 +33,8 @@ export type MovementDetail = BalancedMovement & {
   sourceLabel: string | null;
 };
 
-const { productId: productIdColumn, at, counted, refId, reason } = stockMovements;
-const CHRONOLOGICAL_ORDER = [at, isNotNull(counted), refId, reason];
+const { period, at, counted, refId, reason } = stockMovements;
+const CHRONOLOGICAL_ORDER = [period, at, isNotNull(counted), refId, reason];
 
 function getMovementId(movement: StockMovement): string {
   return `${movement.refId} ${movement.reason} ${movement.at}`;
@@ -60,7 +61,7 @@ async function selectBalancedPage(
   const pageRows = await orm
     .select()
     .from(stockMovements)
-    .where(eq(productIdColumn, productId))
+    .where(matchMovements(productId))
     .orderBy(...CHRONOLOGICAL_ORDER.map(desc))
     .limit(page.limit)
     .offset(page.offset);
@@ -71,7 +72,7 @@ async function selectBalancedPage(
   const spanRows = await orm
     .select()
     .from(stockMovements)
-    .where(and(eq(productIdColumn, productId), between(at, oldest.at, newest.at)))
+    .where(matchMovements(productId, oldest.at, newest.at))
     .orderBy(...CHRONOLOGICAL_ORDER);
   let [balance = 0] = await listStockBefore(context, [productId], oldest.at);
   const balanced = indexById(

@@ -3,6 +3,7 @@ import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Quantity } from '@/domain/quantity';
 import { formatTimestamp, type Timestamp } from '@/domain/time';
 import { isAnyOf } from '@/lib/database/bulk-write';
+import { matchMovements } from '@/lib/database/movement-rows';
 import { balances } from '@/lib/database/schema/sync';
 import type { StoreContext } from '@/services/context';
 import { listProductsByIds, type StockedProduct } from '@/services/products/product-queries';
@@ -18,17 +19,19 @@ async function selectPastStock(
   const rows = await context.database.orm.values<[Quantity]>(sql`
     WITH moments AS MATERIALIZED (
       SELECT key, value ->> 'productId' AS productId, value ->> 'at' AS at, value ->> 'movedUntil' AS movedUntil
-      FROM json_each(${JSON.stringify(moments)}))
+      FROM json_each(${JSON.stringify(moments)}) ORDER BY productId)
     SELECT iif(coalesce(balances.countedAt, '') < moments.at,
       coalesce(balances.amount, 0) - (
         SELECT coalesce(sum(delta), 0) FROM stock_movements
-        WHERE productId = moments.productId AND at > moments.movedUntil),
+        WHERE ${matchMovements(sql`moments.productId`, sql`movedUntil`)} AND at != movedUntil),
       coalesce(earlier.counted, 0) + (
         SELECT coalesce(sum(delta), 0) FROM stock_movements
-        WHERE productId = moments.productId AND at > coalesce(earlier.at, '') AND at <= moments.movedUntil))
+        WHERE ${matchMovements(sql`moments.productId`, sql`coalesce(earlier.at, '')`, sql`movedUntil`)}
+          AND at IS NOT earlier.at))
     FROM moments
     LEFT JOIN balances ON balances.subjectId = moments.productId AND balances.ledger = 'stock'
-    LEFT JOIN stock_movements earlier ON earlier.productId = moments.productId AND (earlier.at, earlier.refId) = (
+    LEFT JOIN stock_movements earlier INDEXED BY stock_movements_by_count
+      ON earlier.productId = moments.productId AND earlier.counted IS NOT NULL AND (earlier.at, earlier.refId) = (
       SELECT at, refId FROM stock_movements INDEXED BY stock_movements_by_count
       WHERE productId = moments.productId AND counted IS NOT NULL AND at < moments.at
       ORDER BY at DESC, refId DESC LIMIT 1)

@@ -4,8 +4,8 @@ import { TransportError } from '@/lib/http/api-client';
 /** The size of the next batch or page. It shrinks after a failure, so that a slow link still makes progress. */
 export type AdaptiveLimit = {
   getValue: () => number;
-  /** `maxFactor` caps the growth, and shrinks the size if it is below 1. */
-  recordSuccess: (maxFactor?: number) => void;
+  /** Grows the size, but not beyond `ceiling`. */
+  recordSuccess: (ceiling?: number) => void;
   recordFailure: (failedSize: number) => void;
 };
 
@@ -13,8 +13,8 @@ export function createAdaptiveLimit(minimum: number, maximum: number, initial = 
   let value = initial;
   return {
     getValue: () => value,
-    recordSuccess(maxFactor = Infinity) {
-      value = Math.max(minimum, Math.min(maximum, Math.ceil(value * Math.min(1.5, maxFactor))));
+    recordSuccess(ceiling = Infinity) {
+      value = Math.max(minimum, Math.ceil(Math.min(maximum, ceiling, value * 1.5)));
     },
     recordFailure(failedSize) {
       value = Math.max(minimum, Math.floor(Math.min(value, failedSize) / 4));

@@ -18,25 +18,21 @@ export function createPushLimit(): AdaptiveLimit {
 }
 
 /** Returns the ids of the changes that the server did not acknowledge. */
-function sendBatch(context: StoreContext, batch: PushBatch): Promise<string[]> {
-  return callSyncRoute(
-    context,
-    batch.senderId,
-    {
-      method: 'POST',
-      path: '/sync/push',
-      body: { changes: batch.changes },
-      responseSchema: pushResponseSchema,
-    },
-    async (transaction, { outcomes, serverTime }) => {
-      const acknowledgements = outcomes.filter((outcome) => 'version' in outcome);
-      const refusals = outcomes.filter((outcome) => 'reason' in outcome);
-      await recordAcknowledgements(transaction, acknowledgements, serverTime);
-      await recordRefusals(transaction, refusals);
-      const acknowledgedIds = new Set(acknowledgements.map((acknowledgement) => acknowledgement.id));
-      return batch.changes.map((change) => change.id).filter((id) => !acknowledgedIds.has(id));
-    },
-  );
+async function sendBatch(context: StoreContext, batch: PushBatch): Promise<string[]> {
+  const reply = await callSyncRoute(context, batch.senderId, {
+    method: 'POST',
+    path: '/sync/push',
+    body: { changes: batch.changes },
+    responseSchema: pushResponseSchema,
+  });
+  return reply.commit(async (transaction, { outcomes, serverTime }) => {
+    const acknowledgements = outcomes.filter((outcome) => 'version' in outcome);
+    const refusals = outcomes.filter((outcome) => 'reason' in outcome);
+    await recordAcknowledgements(transaction, acknowledgements, serverTime);
+    await recordRefusals(transaction, refusals);
+    const acknowledgedIds = new Set(acknowledgements.map((acknowledgement) => acknowledgement.id));
+    return batch.changes.map((change) => change.id).filter((id) => !acknowledgedIds.has(id));
+  });
 }
 
 async function recordIsolatedFailure(context: StoreContext, changeId: string): Promise<void> {

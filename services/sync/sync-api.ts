@@ -32,30 +32,33 @@ export async function registerDevice(
   return registration.deviceId;
 }
 
-/**
- * Calls a sync route with the session of `userId`, then runs `applyResponse` in a transaction that also
- * corrects the device's clock.
- */
-export async function callSyncRoute<Response extends { serverTime: Timestamp; checkpoint: string }, Result>(
+type SyncResponse = { serverTime: Timestamp; checkpoint: string };
+
+/** A response that has arrived, and is not stored yet. */
+export type SyncReply<Response> = {
+  response: Response;
+  /** Runs `applyResponse` in a transaction that also stores the checkpoint and corrects the device's clock. */
+  commit: <Result>(
+    applyResponse: (context: StoreContext, response: Response) => Promise<Result>,
+  ) => Promise<Result>;
+};
+
+/** Calls a sync route with the session of `userId`. `pullCheckpoint` is that of a page that is not stored yet. */
+export async function callSyncRoute<Response extends SyncResponse>(
   context: StoreContext,
   userId: string,
   request: ApiRequest<Response>,
-  applyResponse: (context: StoreContext, response: Response) => Promise<Result>,
-): Promise<Result> {
-  const {
-    deviceId: knownDeviceId,
-    pushCheckpoint,
-    pullCheckpoint,
-    recoveryCount,
-  } = await getDeviceState(context.database);
+  pullCheckpoint?: string,
+): Promise<SyncReply<Response>> {
+  const sentState = await getDeviceState(context.database);
   const checkpointName = request.method === 'POST' ? 'pushCheckpoint' : 'pullCheckpoint';
 
-  async function callAsDevice(deviceId: string): Promise<Result> {
+  async function callAsDevice(deviceId: string): Promise<SyncReply<Response>> {
     const query = {
       storeId: context.storeId,
       deviceId,
       protocol: PROTOCOL_VERSION,
-      seen: `${pushCheckpoint}.${pullCheckpoint}`,
+      seen: `${sentState.pushCheckpoint}.${pullCheckpoint ?? sentState.pullCheckpoint}`,
       ...request.query,
     };
     const sentAtMs = context.clock.getTimeMs();
@@ -65,21 +68,25 @@ export async function callSyncRoute<Response extends { serverTime: Timestamp; ch
       serverTimeMs: Date.parse(response.serverTime),
       receivedAtMs: context.clock.getTimeMs(),
     };
-    return runInTransaction(context, async (transaction) => {
-      const state = await getDeviceState(transaction.database);
-      if (state.recoveryCount !== recoveryCount)
-        throw new ApiError('server_restored', 'The reply may predate the restore');
-      await updateDeviceState(transaction.database, {
-        ...synchronizeClock(state, exchange),
-        [checkpointName]: response.checkpoint,
-      });
-      return applyResponse(transaction, response);
-    });
+    return {
+      response,
+      commit: (applyResponse) =>
+        runInTransaction(context, async (transaction) => {
+          const state = await getDeviceState(transaction.database);
+          if (state.recoveryCount !== sentState.recoveryCount)
+            throw new ApiError('server_restored', 'The reply may predate the restore');
+          await updateDeviceState(transaction.database, {
+            ...synchronizeClock(state, exchange),
+            [checkpointName]: response.checkpoint,
+          });
+          return applyResponse(transaction, response);
+        }),
+    };
   }
 
-  async function callAsRegisteredDevice(): Promise<Result> {
+  async function callAsRegisteredDevice(): Promise<SyncReply<Response>> {
     try {
-      return await callAsDevice(knownDeviceId ?? (await registerDevice(context, userId)));
+      return await callAsDevice(sentState.deviceId ?? (await registerDevice(context, userId)));
     } catch (error) {
       if (!hasApiErrorCode(error, 'device_not_registered')) throw error;
       return callAsDevice(await registerDevice(context, userId));
@@ -89,7 +96,7 @@ export async function callSyncRoute<Response extends { serverTime: Timestamp; ch
   try {
     return await callAsRegisteredDevice();
   } catch (error) {
-    if (hasApiErrorCode(error, 'server_restored')) await startRecovery(context, recoveryCount);
+    if (hasApiErrorCode(error, 'server_restored')) await startRecovery(context, sentState.recoveryCount);
     throw error;
   }
 }

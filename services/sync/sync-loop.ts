@@ -8,7 +8,7 @@ import { pushAndSignOut } from '@/services/account/sign-out';
 import type { StoreContext } from '@/services/context';
 import { eraseStore } from '@/services/device';
 import type { SignInNotice } from '@/services/device-settings';
-import { createPullLimit, pullPage } from '@/services/sync/pull';
+import { createPullLimit, pullPages } from '@/services/sync/pull';
 import { createPushLimit, pushOutbox } from '@/services/sync/push';
 
 const SYNC_INTERVAL_MS = 60_000;
@@ -101,7 +101,9 @@ export function startSyncLoop(context: StoreContext): SyncLoop {
   async function runPull(signal: AbortSignal): Promise<void> {
     try {
       const waitSeconds = isCaughtUp && isForeground ? LIMITS.pullWaitSeconds : 0;
-      const { hasMore } = await pullPage(context, pullLimit, { waitSeconds, signal });
+      // A status that says anything but "syncing" must not wait for the end of a long download.
+      const maxPageCount = status.isSyncing && pullProblem === null ? Infinity : 1;
+      const { hasMore } = await pullPages(context, pullLimit, { waitSeconds, maxPageCount, signal });
       pullProblem = null;
       isCaughtUp = !hasMore && !signal.aborted;
       isPullDue ||= !isCaughtUp || isForeground;

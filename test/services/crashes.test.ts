@@ -14,7 +14,7 @@ import { returnGoods } from '@/services/sales/returns';
 import { validateCount } from '@/services/stock/counts';
 import { saveDraftLines } from '@/services/stock/draft-lines';
 import { createAdaptiveLimit } from '@/services/sync/adaptive-limit';
-import { pullPage } from '@/services/sync/pull';
+import { pullPages } from '@/services/sync/pull';
 
 import {
   addProduct,
@@ -68,7 +68,7 @@ const OPERATIONS = {
     const other = await addDevice(device);
     for (let count = 0; count < 12; count += 1) await sellProduct(other, productId);
     await other.sync();
-    return () => pullPage(device.context, createAdaptiveLimit(10, 10));
+    return () => pullPages(device.context, createAdaptiveLimit(10, 10), { maxPageCount: 1 });
   },
 };
 

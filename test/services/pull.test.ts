@@ -1,17 +1,18 @@
 import { expect, test } from 'vitest';
 
+import { openDraftSession } from '@/services/draft-session';
 import { countProducts } from '@/services/products/product-queries';
 import { findSale } from '@/services/sales/sale-queries';
 import { createAdaptiveLimit } from '@/services/sync/adaptive-limit';
 import { getPullState } from '@/services/sync/device-state';
-import { createPullLimit, pullPage } from '@/services/sync/pull';
+import { createPullLimit, pullPages } from '@/services/sync/pull';
 
 import { addProduct, addProductsInBulk, getStock, listAllSales, sellProduct } from '../support/shop-actions';
 import { addDevice, createDevice, createOwnerDevice } from '../support/test-device';
 import { advanceTime, HOUR_MS, server } from '../support/test-server';
 
 function pullPageOfSize(device, size) {
-  return pullPage(device.context, createAdaptiveLimit(size, size));
+  return pullPages(device.context, createAdaptiveLimit(size, size), { maxPageCount: 1 });
 }
 
 test('250 records with one updatedAt all arrive in pages of 100, although the app dies in mid-page', async () => {
@@ -125,7 +126,7 @@ test('pages shrink after a 5xx', async () => {
   const limit = createPullLimit();
   device.setFault({ mode: 'unavailable' });
 
-  await expect(pullPage(device.context, limit)).rejects.toThrow();
+  await expect(pullPages(device.context, limit)).rejects.toThrow();
 
   expect(limit.getValue()).toBe(125);
 });
@@ -136,7 +137,69 @@ test('pages stop shrinking on a device that is slow whatever their size', async 
   const slowContext = { ...context, clock: { ...context.clock, getTimeMs: () => (timeMs += 2000) } };
   const limit = createPullLimit();
 
-  for (let pageIndex = 0; pageIndex < 3; pageIndex += 1) await pullPage(slowContext, limit);
+  for (let pageIndex = 0; pageIndex < 3; pageIndex += 1) await pullPages(slowContext, limit);
 
-  expect(limit.getValue()).toBe(250);
+  expect(limit.getValue()).toBe(100);
+});
+
+/** A synced device that has 250 products left to pull. */
+async function createLaggingDevice() {
+  const first = await createOwnerDevice();
+  const second = await addDevice(first);
+  await addProductsInBulk(first, 250);
+  await first.sync();
+  return second;
+}
+
+test('a page that fails to be stored also discards the one downloaded ahead of it', async () => {
+  const device = await createLaggingDevice();
+  let pageCount = 0;
+  device.interceptStatement = (sql) => {
+    if (sql.startsWith('update "pull_state"') && (pageCount += 1) === 2) throw new Error('Disk full');
+  };
+  await expect(pullPages(device.context, createAdaptiveLimit(50, 50))).rejects.toThrow();
+  expect((await countProducts(device.context)).all).toBe(50);
+
+  await pullPages(device.context, createAdaptiveLimit(50, 50));
+
+  expect((await countProducts(device.context)).all).toBe(250);
+});
+
+test('a page is stored although the download of the next one fails', async () => {
+  const device = await createLaggingDevice();
+  let requestCount = 0;
+  device.interceptRequest = (request, sendRequest) =>
+    (requestCount += 1) === 2
+      ? Promise.reject(new TypeError('Network request failed'))
+      : sendRequest(request);
+
+  await expect(pullPages(device.context, createAdaptiveLimit(50, 50))).rejects.toThrow();
+
+  expect((await countProducts(device.context)).all).toBe(50);
+});
+
+test('pages shrink while a cart is being filled', async () => {
+  const { context } = await createOwnerDevice();
+  let timeMs = context.clock.getTimeMs();
+  const timedContext = { ...context, clock: { getTimeMs: () => (timeMs += 300) } };
+  const limit = createPullLimit();
+  await pullPages(timedContext, limit);
+  expect(limit.getValue()).toBe(750);
+
+  await (await openDraftSession(timedContext)).setDrafts({ cart: null });
+  await pullPages(timedContext, limit);
+
+  expect(limit.getValue()).toBe(150);
+});
+
+test("a background write waits for a screen's whole sequence of reads", async () => {
+  const { database } = (await createOwnerDevice()).context;
+  let readCount = 0;
+  void (async () => {
+    for (; readCount < 20; readCount += 1) await database.executeStatement('SELECT count(*) FROM sales', []);
+  })();
+
+  await database.waitUntilIdle();
+
+  expect(readCount).toBe(20);
 });

@@ -49,9 +49,10 @@ const STOCK_TABLES = [
   `CREATE TABLE stock_adjustments (${RECORD},
     productId TEXT NOT NULL, delta INTEGER NOT NULL, cause TEXT NOT NULL, note TEXT) STRICT`,
   `CREATE TABLE stock_movements (
-    productId TEXT NOT NULL, at TEXT NOT NULL, refId TEXT NOT NULL, reason TEXT NOT NULL,
+    period TEXT NOT NULL, productId TEXT NOT NULL, at TEXT NOT NULL, refId TEXT NOT NULL, reason TEXT NOT NULL,
     delta INTEGER NOT NULL, counted INTEGER,
-    PRIMARY KEY (productId, at, refId, reason)) STRICT, WITHOUT ROWID`,
+    PRIMARY KEY (period, productId, at, refId, reason)) STRICT, WITHOUT ROWID`,
+  'CREATE TABLE movement_periods (period TEXT PRIMARY KEY) STRICT, WITHOUT ROWID',
   'CREATE INDEX stock_movements_by_count ON stock_movements (productId, at, refId) WHERE counted IS NOT NULL',
   `CREATE TABLE cost_entries (
     productId TEXT NOT NULL, at TEXT NOT NULL, refId TEXT NOT NULL, isReversal INTEGER NOT NULL,

@@ -46,7 +46,11 @@ export const stockAdjustments = sqliteTable('stock_adjustments', {
   note: text(),
 });
 
+/** The periods that have movements. */
+export const movementPeriods = sqliteTable('movement_periods', { period: text().primaryKey() });
+
 export const stockMovements = sqliteTable('stock_movements', {
+  period: text().notNull(),
   productId: text().notNull(),
   at: text().notNull(),
   refId: text().notNull(),
