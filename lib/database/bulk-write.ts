@@ -13,58 +13,73 @@ export function isAnyOf(column: Column, values: (string | number)[]): SQL {
   return sql`${column} IN (SELECT value FROM json_each(${JSON.stringify(values)}))`;
 }
 
-/** Each statement ends where the action of its `ON CONFLICT` clause begins. */
-const getInsertStatements = memoize((table: SQLiteTable) => {
-  const names = listColumns(table).map(([name]) => `"${name}"`);
-  const target = `INSERT INTO ${getTableName(table)} (${names.join()})`;
-  return {
-    insertOne: `${target} VALUES (${names.map(() => '?').join()}) ON CONFLICT `,
-    // Without the materialized JSONB, SQLite would write out and parse each row again for every column.
-    insertMany: `${target} WITH source AS MATERIALIZED (SELECT jsonb(value) AS cells FROM json_each(?))
-      SELECT ${names.map((_name, index) => `cells ->> '$[${index}]'`).join()} FROM source WHERE true ON CONFLICT `,
-    replaceAction: `DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join()}`,
-  };
-});
+type InsertStatements = { insertOne: string; insertMany: string };
+
+/** `buildAssignments` says what a conflict changes in the stored row. */
+function defineInsert(
+  buildAssignments: (table: SQLiteTable) => string[],
+): (table: SQLiteTable) => InsertStatements {
+  return memoize((table) => {
+    const names = listColumns(table).map(([name]) => `"${name}"`);
+    const target = `INSERT INTO ${getTableName(table)} (${names.join()})`;
+    const assignments = buildAssignments(table).join();
+    const conflictClause = `ON CONFLICT DO ${assignments ? `UPDATE SET ${assignments}` : 'NOTHING'}`;
+    return {
+      insertOne: `${target} VALUES (${names.map(() => '?').join()}) ${conflictClause}`,
+      // OFFSET keeps the subquery from being flattened, which would parse each row again for every column.
+      insertMany: `${target} SELECT ${names.map((_name, index) => `cells ->> '$[${index}]'`).join()}
+        FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true ${conflictClause}`,
+    };
+  });
+}
+
+const getKeepingInsert = defineInsert(() => []);
+const getReplacingInsert = defineInsert((table) =>
+  listColumns(table).map(([name]) => `"${name}" = excluded."${name}"`),
+);
+const getAddingInsert = defineInsert((table) =>
+  listColumns(table).flatMap(([name, { dataType }]) =>
+    dataType === 'number' ? `"${name}" = "${name}" + excluded."${name}"` : [],
+  ),
+);
 
 /** Inserts `rows` with one statement, because each statement costs a call into native code or a worker. */
 async function insertRows(
   database: Database,
   table: SQLiteTable,
   rows: object[],
-  conflictAction: string,
+  { insertOne, insertMany }: InsertStatements,
 ): Promise<void> {
   const [firstRow] = rows as Record<string, unknown>[];
   if (!firstRow) return;
   const columns = listColumns(table);
-  const { insertOne, insertMany } = getInsertStatements(table);
   if (rows.length === 1) {
-    const values = columns.map(([name, column]) => encodeValue(column, firstRow[name]));
-    await database.executeStatement(insertOne + conflictAction, values);
+    await database.executeStatement(
+      insertOne,
+      columns.map(([name, column]) => encodeValue(column, firstRow[name])),
+    );
     return;
   }
   const names = columns.map(([name]) => name);
   const cells = (rows as Record<string, unknown>[]).map((row) => names.map((name) => row[name]));
-  await database.executeStatement(insertMany + conflictAction, [JSON.stringify(cells)]);
+  await database.executeStatement(insertMany, [JSON.stringify(cells)]);
 }
 
 export function upsertRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
-  return insertRows(database, table, rows, getInsertStatements(table).replaceAction);
+  return insertRows(database, table, rows, getReplacingInsert(table));
 }
 
 export function insertMissingRows(database: Database, table: SQLiteTable, rows: object[]): Promise<void> {
-  return insertRows(database, table, rows, 'DO NOTHING');
+  return insertRows(database, table, rows, getKeepingInsert(table));
 }
 
-/** Adds each row's other columns to the stored row that has the same `keyNames`. */
+/** Adds each row's numbers to the stored row that has the same key, which must be made of texts. */
 export function accumulateRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
   rows: Table['$inferSelect'][],
-  keyNames: (keyof Table['$inferSelect'] & string)[],
 ): Promise<void> {
-  const summedNames = listColumns(table).flatMap(([name]) => (keyNames.includes(name) ? [] : name));
-  const assignments = summedNames.map((name) => `"${name}" = "${name}" + excluded."${name}"`);
-  return insertRows(database, table, rows, `DO UPDATE SET ${assignments.join(', ')}`);
+  return insertRows(database, table, rows, getAddingInsert(table));
 }
 
 /** Deletes the stored rows that equal one of `rows` in every one of `keyColumns`. */

@@ -6,12 +6,14 @@ import type { Timestamp } from '@/domain/time';
 import { IN_JSON_ARRAY, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { localAlerts } from '@/lib/database/schema/alerts';
-import { products } from '@/lib/database/schema/stock';
-import { selectRows } from '@/lib/database/table-access';
 
-const OPEN_ALERT_QUERY = `SELECT value FROM json_each(?) WHERE coalesce(
-  (SELECT isOpen FROM local_alerts WHERE productId = value),
-  EXISTS (SELECT 1 FROM stock_alerts WHERE isOpen = 1 AND productId = value))`;
+const WATCHED_PRODUCT_QUERY = `
+  SELECT id, lowStockThreshold, archived, deleted, tracksStock, coalesce(
+    (SELECT isOpen FROM local_alerts WHERE productId = products.id),
+    EXISTS (SELECT 1 FROM stock_alerts WHERE isOpen = 1 AND productId = products.id))
+  FROM products WHERE id ${IN_JSON_ARRAY}`;
+
+type WatchedProductRow = [id: string, lowStockThreshold: number | null, ...flags: number[]];
 
 /** Raises and closes alerts for this device's own movements, without waiting for the server. */
 export async function updateLocalAlerts(
@@ -24,20 +26,17 @@ export async function updateLocalAlerts(
     balances.filter(({ ledger }) => ledger === 'stock').map((stock) => [stock.subjectId, stock]),
   );
   if (stocks.size === 0) return;
-  const productIds = JSON.stringify([...stocks.keys()]);
-  const movedProducts = await selectRows(database, products, `WHERE id ${IN_JSON_ARRAY}`, [productIds]);
-  const alertedIds = new Set((await database.executeStatement(OPEN_ALERT_QUERY, [productIds])).flat());
+  const productRows = await database.executeStatement(WATCHED_PRODUCT_QUERY, [
+    JSON.stringify([...stocks.keys()]),
+  ]);
 
-  const rows = movedProducts.filter(canRaiseAlert).flatMap((product) => {
-    const stock = stocks.get(product.id);
-    if (!stock) return [];
-    const { shouldClose, shouldRaise } = evaluateCrossing(
-      stock,
-      getLowStockThreshold(product, store),
-      alertedIds.has(product.id),
-    );
-    if (!shouldClose && !shouldRaise) return [];
-    return { productId: product.id, at, isOpen: shouldRaise, isAnnounced: false };
+  const rows = (productRows as WatchedProductRow[]).flatMap(([productId, lowStockThreshold, ...flags]) => {
+    const [archived = false, deleted = false, tracksStock = false, hasOpenAlert = false] = flags.map(Boolean);
+    const stock = stocks.get(productId);
+    if (!stock || !canRaiseAlert({ archived, deleted, tracksStock })) return [];
+    const threshold = getLowStockThreshold({ lowStockThreshold }, store);
+    const { shouldClose, shouldRaise } = evaluateCrossing(stock, threshold, hasOpenAlert);
+    return shouldClose || shouldRaise ? { productId, at, isOpen: shouldRaise, isAnnounced: false } : [];
   });
   await upsertRows(database, localAlerts, rows);
 }

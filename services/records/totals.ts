@@ -12,13 +12,13 @@ import { IS_COST_IN_EFFECT } from '@/services/products/costs';
 
 export type SaleSpan = { productId: string; firstAt: Timestamp; lastAt: Timestamp };
 
-const SELECT_COST_TIMES = `SELECT at FROM cost_entries WHERE productId = span.value ->> 'productId' AND ${IS_COST_IN_EFFECT}`;
+const SELECT_COST_TIMES = `SELECT at FROM cost_entries WHERE productId = span.key AND ${IS_COST_IN_EFFECT}`;
 
 const COST_TIMELINE_QUERY = `
   SELECT productId, at, refId, amount, qty, currency FROM json_each(?) span CROSS JOIN cost_entries
-  WHERE productId = span.value ->> 'productId' AND ${IS_COST_IN_EFFECT} AND at
-    BETWEEN coalesce((${SELECT_COST_TIMES} AND at <= span.value ->> 'firstAt' ORDER BY at DESC LIMIT 1), '')
-    AND max(span.value ->> 'lastAt', (${SELECT_COST_TIMES} ORDER BY at LIMIT 1))
+  WHERE productId = span.key AND ${IS_COST_IN_EFFECT} AND at
+    BETWEEN coalesce((${SELECT_COST_TIMES} AND at <= span.value ->> 0 ORDER BY at DESC LIMIT 1), '')
+    AND max(span.value ->> 1, (${SELECT_COST_TIMES} ORDER BY at LIMIT 1))
   ORDER BY at, refId`;
 
 /** For each span, the product's costs that apply to a sale within it, oldest first. */
@@ -27,7 +27,10 @@ export async function loadCostTimelines(
   spans: SaleSpan[],
 ): Promise<Map<string, CostEntry[]>> {
   if (spans.length === 0) return new Map();
-  const rows = (await database.executeStatement(COST_TIMELINE_QUERY, [JSON.stringify(spans)])) as [
+  const spansByProduct = Object.fromEntries(
+    spans.map((span) => [span.productId, [span.firstAt, span.lastAt]]),
+  );
+  const rows = (await database.executeStatement(COST_TIMELINE_QUERY, [JSON.stringify(spansByProduct)])) as [
     string,
     Timestamp,
     string,
@@ -115,17 +118,8 @@ export async function accumulateTotals(
     { businessDay, metric: 'cost', dimension: '', amount: cost },
     { businessDay, metric: 'cost_fraction', dimension: '', amount: costFraction },
   ]);
-  await accumulateRows(database, dailyTotals, sumDailyTotals([...totals, ...costTotals]), [
-    'businessDay',
-    'metric',
-    'dimension',
-  ]);
-  await accumulateRows(
-    database,
-    productTotals,
-    [...dayRows, ...sumByPeriod(dayRows, getMonthPeriod)],
-    ['period', 'productId'],
-  );
+  await accumulateRows(database, dailyTotals, sumDailyTotals([...totals, ...costTotals]));
+  await accumulateRows(database, productTotals, [...dayRows, ...sumByPeriod(dayRows, getMonthPeriod)]);
 }
 
 /** Adds the effects' totals, with the cost of each sold line, to the stored ones. */
