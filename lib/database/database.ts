@@ -39,10 +39,13 @@ export function createDatabase(driver: SqlDriver): Database {
     executeStatement: ExecuteStatement,
     runTransaction: Database['runTransaction'],
   ): Database {
+    let orm: SqliteRemoteDatabase | undefined;
     return {
-      orm: drizzle(async (sql, parameters: SqlValue[]) => ({
-        rows: await executeStatement(sql, parameters),
-      })),
+      get orm() {
+        return (orm ??= drizzle(async (sql, parameters: SqlValue[]) => ({
+          rows: await executeStatement(sql, parameters),
+        })));
+      },
       executeStatement,
       runTransaction,
       observeReads: (onRead) =>

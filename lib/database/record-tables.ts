@@ -95,7 +95,9 @@ export async function selectRecords<Type extends RecordType>(
 ): Promise<RecordMap[Type][]> {
   const { table }: Pick<RecordTable<unknown>, 'table'> = RECORD_TABLES[type];
   const columns = listRecordColumns(table);
-  const rows = await selectRows(database, table, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)], columns);
+  const rows = await (ids.length === 1
+    ? selectRows(database, table, 'WHERE id = ?', ids, columns)
+    : selectRows(database, table, `WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)], columns));
   return rows as RecordMap[Type][];
 }
 
