@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const API_ERROR_STATUSES = {
+const API_ERROR_STATUSES = {
   invalid_request: 400,
   weak_password: 400,
   sms_unavailable: 400,

@@ -42,9 +42,24 @@ export type CountryCode = keyof typeof COUNTRIES;
 
 export const COUNTRY_CODES = Object.keys(COUNTRIES) as CountryCode[];
 
-export const DEFAULT_COUNTRY: CountryCode = 'CI';
+const DEFAULT_COUNTRY: CountryCode = 'CI';
 
 export const OTHER_COUNTRY: CountryCode = 'ZZ';
 
 /** The presets' zones, which cover every UTC offset of mainland Africa. */
 export const TIME_ZONES = [...new Set(Object.values(COUNTRIES).map((country) => country.timeZone))].sort();
+
+/** The time zone comes first, because many phones in the region are set to the French of France. */
+export function guessCountry(timeZone: string | null, regionCode: string | null): CountryCode {
+  return (
+    COUNTRY_CODES.find((code) => COUNTRIES[code].timeZone === timeZone) ??
+    COUNTRY_CODES.find((code) => code === regionCode) ??
+    DEFAULT_COUNTRY
+  );
+}
+
+export function findCountryOfContact(contact: string): CountryCode | undefined {
+  return COUNTRY_CODES.find(
+    (code) => code !== OTHER_COUNTRY && contact.startsWith(COUNTRIES[code].phonePrefix),
+  );
+}

@@ -40,7 +40,17 @@ export function formatNumberInput(value: number | null, decimalCount: number, la
   return value === null ? '' : String(value / 10 ** decimalCount).replace('.', DECIMAL_SEPARATORS[language]);
 }
 
+function formatMagnitude(digits: string, language: Language): string {
+  const [integerDigits = '', fractionDigits] = digits.split('.');
+  const grouped = integerDigits.replace(/\B(?=(\d{3})+$)/g, GROUP_SEPARATORS[language]);
+  return fractionDigits ? grouped + DECIMAL_SEPARATORS[language] + fractionDigits : grouped;
+}
+
 /** Numbers do not go through Intl, whose output differs between Android versions and which is slow there. */
+export function formatNumber(value: number, language: Language): string {
+  return (value < 0 ? '−' : '') + formatMagnitude(String(Math.abs(value)), language);
+}
+
 export function createFormatter(
   language: Language,
   store: { currency: CurrencyCode; timeZone: string },
@@ -48,35 +58,29 @@ export function createFormatter(
   const { decimalCount, symbol } = CURRENCIES[store.currency];
   const hasLeadingSymbol = language === 'en' && decimalCount > 0;
 
-  function formatMagnitude(digits: string): string {
-    const [integerDigits = '', fractionDigits] = digits.split('.');
-    const grouped = integerDigits.replace(/\B(?=(\d{3})+$)/g, GROUP_SEPARATORS[language]);
-    return fractionDigits ? grouped + DECIMAL_SEPARATORS[language] + fractionDigits : grouped;
-  }
-
-  function formatNumber(value: number): string {
-    return (value < 0 ? '−' : '') + formatMagnitude(String(Math.abs(value)));
-  }
-
   function formatLocalTime(localTime: string, pattern: string): string {
     return formatDate(parseISO(localTime), pattern, { locale: DATE_LOCALES[language] });
   }
 
   const formatDay = (day: BusinessDay, pattern = 'd MMM yyyy'): string => formatLocalTime(day, pattern);
-  const formatQuantity = (qty: Quantity): string => formatNumber(qty / 10 ** QUANTITY_DECIMAL_COUNT);
+  const formatQuantity = (qty: Quantity): string =>
+    formatNumber(qty / 10 ** QUANTITY_DECIMAL_COUNT, language);
 
   return {
     language,
     formatMoney(amount) {
       const sign = amount < 0 ? '−' : '';
-      const magnitude = formatMagnitude((Math.abs(amount) / 10 ** decimalCount).toFixed(decimalCount));
+      const magnitude = formatMagnitude(
+        (Math.abs(amount) / 10 ** decimalCount).toFixed(decimalCount),
+        language,
+      );
       return hasLeadingSymbol ? sign + symbol + magnitude : sign + magnitude + NO_BREAK_SPACE + symbol;
     },
     formatQuantity,
     formatDelta: (qty) => (qty > 0 ? '+' : '') + formatQuantity(qty),
-    formatInteger: formatNumber,
+    formatInteger: (value) => formatNumber(value, language),
     formatPercentage: (percentage) =>
-      `${formatNumber(convertToBasisPoints(percentage) / 100)}${language === 'fr' ? NO_BREAK_SPACE : ''}%`,
+      `${formatNumber(convertToBasisPoints(percentage) / 100, language)}${language === 'fr' ? NO_BREAK_SPACE : ''}%`,
     formatDay,
     formatRange: ({ firstDay, lastDay }) =>
       firstDay === lastDay ? formatDay(firstDay) : `${formatDay(firstDay)} – ${formatDay(lastDay)}`,
@@ -87,6 +91,10 @@ export function createFormatter(
 
 export function joinDetails(details: (string | null | undefined | false)[]): string {
   return details.filter(Boolean).join(' · ');
+}
+
+export function joinLines(lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
 }
 
 export function getRoleName(role: Pick<Role, 'name' | 'preset'>, t: TFunction): string {

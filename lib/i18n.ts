@@ -4,6 +4,7 @@ import 'intl-pluralrules';
 import { createInstance, type i18n as I18n } from 'i18next';
 
 import type { Language } from '@/domain/language';
+import { formatNumber } from '@/lib/format';
 import { en } from '@/locales/en/translation';
 import { fr } from '@/locales/fr/translation';
 
@@ -23,5 +24,6 @@ export function createI18n(language: Language): I18n {
     // React and the document renderers escape text themselves.
     interpolation: { escapeValue: false },
   });
+  i18n.services.formatter?.add('integer', (value: number) => formatNumber(value, language));
   return i18n;
 }

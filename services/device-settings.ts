@@ -1,5 +1,5 @@
 import type { Challenge, Membership, User } from '@/domain/account/protocol';
-import { DEFAULT_COUNTRY, type CountryCode } from '@/domain/countries';
+import type { CountryCode } from '@/domain/countries';
 import type { Language } from '@/domain/language';
 import { upsertRows } from '@/lib/database/bulk-write';
 import { settings } from '@/lib/database/schema/device';
@@ -44,7 +44,8 @@ export type DeviceSettings = {
   /** The stores that have a database on this device, each with the `serverUrl` that it came from. */
   storeFiles: { storeId: string; serverUrl: string | null }[];
   lastContact: string;
-  phoneCountry: CountryCode;
+  /** Null follows the phone. */
+  phoneCountry: CountryCode | null;
   signInNotice: SignInNotice | null;
 };
 
@@ -62,7 +63,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   biometricEnrollment: null,
   storeFiles: [],
   lastContact: '',
-  phoneCountry: DEFAULT_COUNTRY,
+  phoneCountry: null,
   signInNotice: null,
 };
 

@@ -9,9 +9,9 @@ import { Chip } from '@/components/ui/chips';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { COUNTRIES } from '@/domain/countries';
 import { isNationalPhoneLike } from '@/domain/phone';
+import { usePhoneCountry } from '@/hooks/use-phone-country';
 import { useSettingsUpdate } from '@/hooks/use-settings-update';
 import { createContactCodec } from '@/lib/form-schemas';
-import { useDeviceSettings } from '@/providers/device-provider';
 
 export const CONTACT_INPUT_PROPS = {
   name: 'contact',
@@ -21,12 +21,12 @@ export const CONTACT_INPUT_PROPS = {
 } as const;
 
 export function useContactSchema(): z.ZodType<string> {
-  return createContactCodec(COUNTRIES[useDeviceSettings().phoneCountry].phonePrefix).parseWith(z.string());
+  return createContactCodec(COUNTRIES[usePhoneCountry()].phonePrefix).parseWith(z.string());
 }
 
 function PhonePrefixPicker(): ReactNode {
   const { t } = useTranslation();
-  const { phoneCountry } = useDeviceSettings();
+  const phoneCountry = usePhoneCountry();
   const updateSettings = useSettingsUpdate();
   const [isOpen, setIsOpen] = useState(false);
   const options = useCountryOptions().map(({ value, label }) => ({

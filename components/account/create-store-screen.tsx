@@ -18,27 +18,28 @@ import {
   VatFields,
 } from '@/components/settings/store-fields';
 import { Button } from '@/components/ui/button';
-import { COUNTRIES, type CountryCode } from '@/domain/countries';
+import { COUNTRIES, findCountryOfContact, type CountryCode } from '@/domain/countries';
 import { DEFAULT_LOW_STOCK } from '@/domain/records/store';
 import { useUserContext } from '@/hooks/use-account';
 import { useForm } from '@/hooks/use-form';
+import { usePhoneCountry } from '@/hooks/use-phone-country';
 import { createNumberCodecs } from '@/lib/form-schemas';
 import { generateId } from '@/lib/random';
 import { createStoreSetupShape, formatStoreSetup } from '@/lib/store-form';
 import { useAccount } from '@/providers/account-provider';
-import { useDeviceSettings } from '@/providers/device-provider';
 import { useLanguage } from '@/providers/language-provider';
 import { createStore } from '@/services/account/stores';
 
 export function CreateStoreScreen(): ReactNode {
   const { t } = useTranslation();
   const context = useUserContext();
-  const hasStores = useAccount().stores.length > 0;
-  const { phoneCountry } = useDeviceSettings();
+  const { user, stores } = useAccount();
+  const phoneCountry = usePhoneCountry();
+  const initialCountry = findCountryOfContact(user.contact) ?? phoneCountry;
   const initialSetup = {
     name: '',
-    country: phoneCountry,
-    ...COUNTRIES[phoneCountry],
+    country: initialCountry,
+    ...COUNTRIES[initialCountry],
     defaultLowStock: DEFAULT_LOW_STOCK,
   };
   const codecs = createNumberCodecs(useLanguage(), initialSetup.currency);
@@ -79,7 +80,7 @@ export function CreateStoreScreen(): ReactNode {
         </CollapsibleFields>
         <FormError />
         <Button label={t('account.createStore')} isBusy={form.isSaving} onPress={form.submit} />
-        {hasStores ? (
+        {stores.length > 0 ? (
           <Button
             variant="plain"
             label={t('common.back')}

@@ -60,7 +60,7 @@ export function ActivityRow({ entry, roles }: { entry: LogEntry; roles: Role[] }
     <ListRow
       badge={BADGES[entry.action]}
       title={joinDetails([t(`activity.actions.${entry.action}`), entry.summary])}
-      detail={joinDetails([entry.userName, formatShortDateTime(entry.at)])}
+      detail={joinDetails([formatShortDateTime(entry.at), entry.userName])}
       onPress={useRecordLink({ type: entry.entityType, id: entry.entityId })}
       footer={note !== null && <Text variant="hint">{note}</Text>}
     >

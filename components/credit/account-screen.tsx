@@ -25,7 +25,7 @@ import { usePermission } from '@/hooks/use-permission';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
 import { describeBalance } from '@/lib/documents/account-documents';
-import { joinDetails } from '@/lib/format';
+import { joinLines } from '@/lib/format';
 import { listStatement, type StatementEntry } from '@/services/credit/statement';
 import { findCustomer, type CustomerDetail } from '@/services/customers/customer-queries';
 
@@ -45,7 +45,7 @@ function StatementRow({ entry }: { entry: StatementEntry }): ReactNode {
     <ListRow
       badge={isCharge ? { icon: 'notebook', hue: 'orange' } : { icon: 'cash-check', hue: 'green' }}
       title={t(`credit.lines.${entry.kind}`)}
-      detail={joinDetails([formatShortDateTime(entry.at), entry.label])}
+      detail={joinLines([formatShortDateTime(entry.at), entry.label])}
       onPress={useRecordLink({ type: entry.recordType, id: entry.refId })}
     >
       <Amount color={isCharge ? 'text' : 'green'}>{(isCharge ? '+' : '') + formatMoney(entry.delta)}</Amount>

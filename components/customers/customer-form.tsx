@@ -6,7 +6,7 @@ import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
 import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
-import { normalizePhone } from '@/domain/phone';
+import { formatPhone, normalizePhone } from '@/domain/phone';
 import { customerFieldsSchema, type CustomerFields } from '@/domain/records/customer';
 import { useForm } from '@/hooks/use-form';
 import { useStoreQuery } from '@/hooks/use-store-query';
@@ -25,7 +25,11 @@ export function CustomerForm({ customerId, initial, onSubmit }: CustomerFormProp
   const { phonePrefix } = useWorkspace().store;
   const { shape } = customerFieldsSchema;
   const form = useForm({
-    initialValues: { name: initial.name ?? '', phone: initial.phone ?? '', note: initial.note ?? '' },
+    initialValues: {
+      name: initial.name ?? '',
+      phone: formatPhone(initial.phone ?? ''),
+      note: initial.note ?? '',
+    },
     schema: z.object({
       name: textCodec.parseWith(shape.name),
       phone: createPhoneCodec(phonePrefix).parseWith(shape.phone),

@@ -61,6 +61,8 @@ export function TextField({
         value={value}
         onChangeText={setValue}
         onFocus={() => void setFieldTouched(name, true, false)}
+        // A refused value must keep the focus. The browser build does not know `submitBehavior`.
+        blurOnSubmit={inputProps.onSubmitEditing ? false : undefined}
         isInvalid={error !== undefined}
         {...inputProps}
       />

@@ -51,6 +51,7 @@ export function MeansFields({ options }: { options: Option<string>[] }): ReactNo
       <ChoiceChips
         label={t('sales.payment')}
         options={options}
+        maxPerRow={options.length === 4 ? 2 : undefined}
         value={method.value}
         onChange={method.setValue}
       />

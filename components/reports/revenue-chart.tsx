@@ -63,32 +63,41 @@ function Bars({ points }: { points: RevenuePoint[] }): ReactNode {
           ))}
         </View>
         {width > 0 && (
-          <BarChart
-            key={width}
-            data={points.map((point) => ({
-              value: Math.max(0, point.revenue),
-              frontColor: point === selected ? palette.action : palette.chartBar,
-              onPress: () => setSelectedDay(point.range.firstDay),
-            }))}
-            maxValue={Math.max(1, ...points.map((point) => point.revenue))}
-            width={width}
-            height={CHART_HEIGHT}
-            minHeight={3}
-            barWidth={barWidth}
-            barBorderRadius={barWidth / 2}
-            spacing={slotWidth - barWidth}
-            initialSpacing={(slotWidth - barWidth) / 2}
-            endSpacing={0}
-            // The library replaces a width of 0 with its default.
-            yAxisLabelWidth={0.01}
-            yAxisThickness={0}
-            xAxisThickness={0}
-            xAxisLabelsHeight={0}
-            hideYAxisText
-            hideRules
-            disableScroll
-          />
+          // In a browser the library applies its `initialSpacing` twice.
+          <View style={{ marginLeft: (slotWidth - barWidth) / 2 }}>
+            <BarChart
+              data={points.map((point) => ({
+                value: Math.max(0, point.revenue),
+                frontColor: point === selected ? palette.action : palette.chartBar,
+              }))}
+              maxValue={Math.max(1, ...points.map((point) => point.revenue))}
+              width={width}
+              height={CHART_HEIGHT}
+              minHeight={3}
+              barWidth={barWidth}
+              barBorderRadius={barWidth / 2}
+              spacing={slotWidth - barWidth}
+              initialSpacing={0}
+              endSpacing={0}
+              // The library replaces a width of 0 with its default.
+              yAxisLabelWidth={0.01}
+              yAxisThickness={0}
+              xAxisThickness={0}
+              xAxisLabelsHeight={0}
+              hideYAxisText
+              hideRules
+              disableScroll
+              disablePress
+            />
+          </View>
         )}
+        <View
+          style={StyleSheet.absoluteFill}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={({ nativeEvent }) =>
+            setSelectedDay(points[Math.floor(nativeEvent.locationX / slotWidth)]?.range.firstDay ?? '')
+          }
+        />
       </View>
       <Row aria-hidden style={styles.labels}>
         {labelledPoints.map(({ range }) => (

@@ -105,7 +105,11 @@ export function DraftProductList({
         renderItem={(product) => renderRow(product, () => setEdited({ productId: product.id }))}
         emptyState={{
           icon: 'archive',
-          text: t(`stock.emptyScopes.${effectiveScope}`),
+          text: t(
+            effectiveScope === 'all' && search === ''
+              ? 'products.empty'
+              : `stock.emptyScopes.${effectiveScope}`,
+          ),
           action: canCreate &&
             effectiveScope === 'all' && {
               label: t('products.add'),

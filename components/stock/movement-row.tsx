@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Amount, Text } from '@/components/ui/text';
 import { useFormatter } from '@/hooks/use-formatter';
 import { useRecordLink } from '@/hooks/use-record-link';
-import { joinDetails } from '@/lib/format';
+import { joinDetails, joinLines } from '@/lib/format';
 import type { MovementDetail, MovementSource } from '@/services/stock/movements';
 
 const BADGES: Record<MovementSource, BadgeProps> = {
@@ -27,7 +27,10 @@ export function MovementRow({ movement }: { movement: MovementDetail }): ReactNo
     <ListRow
       badge={BADGES[source.type]}
       title={cause ? t(`stock.causes.${cause}`) : t(`stock.sources.${source.type}`)}
-      detail={joinDetails([formatShortDateTime(movement.at), movement.authorName, movement.sourceLabel])}
+      detail={joinLines([
+        formatShortDateTime(movement.at),
+        joinDetails([movement.sourceLabel, movement.authorName]),
+      ])}
       onPress={useRecordLink(source)}
     >
       <Amount color={movement.delta > 0 ? 'green' : 'text'}>{formatDelta(movement.delta)}</Amount>

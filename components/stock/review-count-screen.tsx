@@ -20,6 +20,7 @@ export function ReviewCountScreen(): ReactNode {
   const { context } = useStoreSession();
   const { setDraft } = useDraftAccess('count');
   const category = useDraftValue('count', (draft) => draft?.category ?? null);
+  const reviewQuery = useStoreQuery(reviewOpenCount);
   const validation = useAction(async () => {
     await validateCount(context, category);
     setDraft(null);
@@ -38,6 +39,7 @@ export function ReviewCountScreen(): ReactNode {
             <Button
               icon="check"
               label={t('counts.validate')}
+              isDisabled={reviewQuery.data?.lines.length === 0}
               isBusy={validation.isRunning}
               onPress={validation.run}
             />
@@ -45,7 +47,7 @@ export function ReviewCountScreen(): ReactNode {
         </>
       }
     >
-      <QueryView query={useStoreQuery(reviewOpenCount)}>
+      <QueryView query={reviewQuery}>
         {(review) => <CountDifferences review={review} overline={t('counts.open')} category={category} />}
       </QueryView>
     </Screen>

@@ -40,6 +40,7 @@ function CashFields({ due, keepableChange }: { due: Money; keepableChange: Money
       <ChoiceChips
         label={t('till.banknotes')}
         options={amountOptions}
+        maxPerRow={amountOptions.length > 4 ? 3 : undefined}
         value={tendered.value}
         onChange={tendered.setValue}
       />

@@ -7,10 +7,11 @@ import { LineStepper } from '@/components/till/line-stepper';
 import { useCardSurface } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
-import { Amount, Text } from '@/components/ui/text';
+import { Amount, useFittingVariant, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/constants/layout';
 import { addProduct, findLine, getLineKey, sumProductQuantity } from '@/domain/cart';
+import type { Money } from '@/domain/money';
 import type { Pack } from '@/domain/packs';
 import { useCartEditor, useCartSelection } from '@/hooks/use-cart';
 import { useFormatter } from '@/hooks/use-formatter';
@@ -20,8 +21,16 @@ import type { StockedProduct } from '@/services/products/product-queries';
 
 type ProductTileProps = { product: StockedProduct; onEditLine: (lineKey: string) => void };
 
+/** The characters that fit beside the plus sign on a small phone. */
+const MAX_HEADING_LENGTH = 10;
+
+function Price({ amount }: { amount: Money }): ReactNode {
+  const text = useFormatter().formatMoney(amount);
+  return <Amount variant={useFittingVariant(text, MAX_HEADING_LENGTH)}>{text}</Amount>;
+}
+
 function PackRow({ product, pack }: { product: StockedProduct; pack: Pack }): ReactNode {
-  const { formatMoney, formatQuantity } = useFormatter();
+  const { formatQuantity } = useFormatter();
   const { editCart } = useCartEditor();
   const qty = useCartSelection((cart) => findLine(cart, getLineKey(product.id, pack))?.qty);
   return (
@@ -34,7 +43,7 @@ function PackRow({ product, pack }: { product: StockedProduct; pack: Pack }): Re
         <Text variant="hint" color="secondaryText" numberOfLines={1}>
           {pack.name}
         </Text>
-        <Amount>{formatMoney(pack.price)}</Amount>
+        <Price amount={pack.price} />
       </Column>
       {qty ? (
         <Amount color="action">{`× ${formatQuantity(qty)}`}</Amount>
@@ -48,7 +57,6 @@ function PackRow({ product, pack }: { product: StockedProduct; pack: Pack }): Re
 /** The stepper covers the price row, so the tile keeps its height and the grid never moves under a finger. */
 export function ProductTile({ product, onEditLine }: ProductTileProps): ReactNode {
   const palette = usePalette();
-  const { formatMoney } = useFormatter();
   const { editCart } = useCartEditor();
   const line = useCartSelection((cart) => findLine(cart, product.id));
   const reservedQty = useCartSelection((cart) => sumProductQuantity(cart, product.id));
@@ -69,7 +77,7 @@ export function ProductTile({ product, onEditLine }: ProductTileProps): ReactNod
             <RemainingStock product={product} reservedQty={reservedQty} />
           </View>
           <Row style={styles.priceRow}>
-            <Amount variant="heading">{formatMoney(product.salePrice)}</Amount>
+            <Price amount={product.salePrice} />
             <Icon name="plus-circle" />
           </Row>
         </Touchable>

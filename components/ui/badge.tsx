@@ -11,10 +11,14 @@ export type BadgeProps = { hue: Hue; size?: number } & ({ icon: IconName } | { n
 
 /** A tinted rounded square with an icon, or with the initial of `name`. */
 export function Badge({ hue, size = 44, ...content }: BadgeProps): ReactNode {
+  const colors = usePalette().hues[hue];
   return (
     <View
       aria-hidden
-      style={[styles.badge, { width: size, height: size, backgroundColor: usePalette().hues[hue].pill }]}
+      style={[
+        styles.badge,
+        { width: size, height: size, backgroundColor: colors.pill, borderColor: colors.outline },
+      ]}
     >
       {'icon' in content ? (
         <Icon name={content.icon} color={hue} size={size / 2} />
@@ -28,5 +32,10 @@ export function Badge({ hue, size = 44, ...content }: BadgeProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.badge },
+  badge: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.badge,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -16,9 +16,17 @@ type ChipProps = {
   /** Marks a chip that opens a list instead of being a choice itself. */
   trailingIcon?: IconName;
   isFlexible?: boolean;
+  minWidth?: DimensionValue;
 };
 
-export function Chip({ label, isSelected, onPress, trailingIcon, isFlexible }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  isSelected,
+  onPress,
+  trailingIcon,
+  isFlexible,
+  minWidth,
+}: ChipProps): ReactNode {
   const palette = usePalette();
   const color = isSelected ? 'onAction' : 'text';
   const surface = isSelected
@@ -30,7 +38,7 @@ export function Chip({ label, isSelected, onPress, trailingIcon, isFlexible }: C
       aria-checked={trailingIcon ? undefined : isSelected}
       aria-label={label}
       onPress={onPress}
-      style={[styles.target, isFlexible && styles.flexible]}
+      style={[styles.target, isFlexible && styles.flexible, minWidth !== undefined && { minWidth }]}
     >
       <View style={[styles.chip, isFlexible && styles.flexibleChip, surface]}>
         <Text variant="label" color={color} numberOfLines={1}>
@@ -64,6 +72,8 @@ type ChoiceChipsProps<Value> = {
   onChange: (value: Value) => void;
   /** `fill` stretches the chips over the row and wraps them. */
   layout?: 'scroll' | 'fill';
+  /** Caps a row of `fill`, so that no chip is left alone on the last one. */
+  maxPerRow?: number;
 };
 
 export function ChoiceChips<Value>({
@@ -72,6 +82,7 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   layout = 'fill',
+  maxPerRow,
 }: ChoiceChipsProps<Value>): ReactNode {
   const chips = options.map((option) => (
     <Chip
@@ -79,6 +90,7 @@ export function ChoiceChips<Value>({
       label={option.label}
       isSelected={option.value === value}
       isFlexible={layout === 'fill'}
+      minWidth={maxPerRow && `${100 / (maxPerRow + 1)}%`}
       onPress={() => onChange(option.value)}
     />
   ));
@@ -95,7 +107,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', columnGap: 6 },
   wrapping: { flexWrap: 'wrap' },
   target: { justifyContent: 'center', maxWidth: 280 },
-  flexible: { flexGrow: 1 },
+  flexible: { flexGrow: 1, maxWidth: '100%' },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row } from '@/components/ui/layout';
-import { Amount, Text } from '@/components/ui/text';
+import { Amount, Text, useFittingVariant } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import type { Hue } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/providers/palette-provider';
+
+/** The characters that fit in half a card on a small phone. */
+const MAX_HEADING_LENGTH = 12;
 
 type FigureTileProps = {
   label: string;
@@ -20,7 +23,7 @@ type FigureTileProps = {
   isSelected?: boolean;
 };
 
-/** Goes in a wrapping `Row`: a long amount moves its tile to the next line rather than being cut. */
+/** Goes in a wrapping `Row`: a long amount shrinks, then moves its tile to the next line, and is never cut. */
 export function FigureTile({
   label,
   value,
@@ -31,27 +34,33 @@ export function FigureTile({
   isSelected,
 }: FigureTileProps): ReactNode {
   const colors = usePalette().hues[hue];
+  const variant = useFittingVariant(value, MAX_HEADING_LENGTH);
   const style = [
     styles.tile,
     width && styles[width],
+    width === 'half' && variant !== 'pill' && styles.evenHalf,
     isSelected && styles.selected,
     { backgroundColor: colors.tile, borderColor: isSelected ? colors.text : colors.outline },
   ];
+  const noteText = note ? (
+    <Text variant="pill" color={hue}>
+      {note}
+    </Text>
+  ) : null;
   const content = (
     <>
-      <Row gap="xs" style={styles.labels}>
+      <Row gap="xs" style={styles.line}>
         <Text variant="hint" color="secondaryText">
           {label}
         </Text>
-        {note ? (
-          <Text variant="pill" color={hue}>
-            {note}
-          </Text>
-        ) : null}
+        {width === 'full' && noteText}
       </Row>
-      <Amount variant={width === 'full' ? 'display' : 'heading'} color={hue}>
-        {value}
-      </Amount>
+      <Row gap="xs" style={styles.line}>
+        <Amount variant={width === 'full' ? 'display' : variant} color={hue}>
+          {value}
+        </Amount>
+        {width !== 'full' && noteText}
+      </Row>
     </>
   );
   const accessibleName = `${label} ${value}`;
@@ -85,8 +94,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: SPACING.sm,
   },
-  labels: { justifyContent: 'space-between' },
+  line: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 0 },
   half: { minWidth: '48%' },
+  evenHalf: { flexBasis: '48%' },
   full: { minWidth: '100%' },
   selected: { borderWidth: 2, paddingHorizontal: 9, paddingVertical: SPACING.sm - 1 },
 });

@@ -49,7 +49,7 @@ export function Sheet({ title, onClose, footer, contentHeight, children }: Sheet
           ]}
         >
           <Row style={styles.header}>
-            <Column isFlexible>
+            <Column isFlexible style={styles.title}>
               <Text variant="heading" role="heading" numberOfLines={2}>
                 {title}
               </Text>
@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
   dismissArea: { flexGrow: 1, minHeight: MIN_TOUCH_SIZE + SPACING.sm, outlineWidth: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.xs },
+  title: { paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   sizedContent: { flexShrink: 1 },
   footer: {

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  useWindowDimensions,
+  type TextProps as NativeTextProps,
+} from 'react-native';
 
 import type { Hue, Palette } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
@@ -42,6 +47,17 @@ export function Text({
 /** A number with equal-width digits that neither wraps nor shrinks. */
 export function Amount({ variant = 'strong', style, ...props }: TextProps): ReactNode {
   return <Text variant={variant} numberOfLines={1} style={[styles.amount, style]} {...props} />;
+}
+
+/** The largest variant in which `amount` fits the width of `maxLength` heading characters, or else the smallest. */
+export function useFittingVariant(amount: string, maxLength: number): TextVariant {
+  const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
+  const fontSize = (TEXT_VARIANTS.heading.fontSize * maxLength) / (amount.length * fontScale);
+  return (
+    (['heading', 'strong', 'label'] as const).find(
+      (variant) => TEXT_VARIANTS[variant].fontSize <= fontSize,
+    ) ?? 'pill'
+  );
 }
 
 export function SectionTitle({ text }: { text: string }): ReactNode {

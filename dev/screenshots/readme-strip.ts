@@ -1,6 +1,6 @@
 import { openScreen, withSampleApp } from '@/dev/screenshots/sample-app';
 
-void withSampleApp('fr-SN', async (page) => {
+void withSampleApp({ locale: 'fr-SN', shop: 'sample' }, async ({ page, signIn }) => {
   const images: string[] = [];
 
   async function captureScreen(): Promise<void> {
@@ -10,6 +10,7 @@ void withSampleApp('fr-SN', async (page) => {
     );
   }
 
+  await signIn();
   await openScreen(page, '/');
   await captureScreen();
   await openScreen(page, '/sales/create');

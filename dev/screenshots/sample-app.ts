@@ -10,6 +10,24 @@ import { SAMPLE_OWNER } from '@/dev/sample-shop/accounts';
 import { seedSampleShop } from '@/dev/sample-shop/seed';
 import { startInbox, type Inbox } from '@/dev/stand-ins/inbox';
 
+export const SHOP_NAMES = ['sample', 'empty', 'extreme'] as const;
+
+type ShopName = (typeof SHOP_NAMES)[number];
+
+type SampleApp = {
+  page: Page;
+  databaseUrl: string;
+  /** As the shop's owner. */
+  signIn: () => Promise<void>;
+};
+
+const SHOP_SEEDERS: Record<ShopName, (databaseUrl: string) => Promise<void>> = {
+  sample: (databaseUrl) => seedSampleShop(databaseUrl, 14),
+  empty: (databaseUrl) => seedSampleShop(databaseUrl, 0),
+  extreme: (databaseUrl) =>
+    seedSampleShop(databaseUrl, 7, { nameSuffix: ' de la Nouvelle Médina Wade-Ndiaye', priceFactor: 37_000 }),
+};
+
 /** Resolves once the store's whole history is on the device. */
 export async function signInOnPage(page: Page, person: Person, inbox: Inbox): Promise<void> {
   await page.goto('/');
@@ -25,13 +43,13 @@ export async function signInOnPage(page: Page, person: Person, inbox: Inbox): Pr
   ]);
 }
 
-/** Runs `task` on the production web build, signed in to the sample shop as its owner. */
+/** Runs `task` on the production web build, served with a shop of its own. */
 export async function withSampleApp(
-  locale: string,
-  task: (page: Page, databaseUrl: string) => Promise<void>,
+  { locale, shop }: { locale: string; shop: ShopName },
+  task: (app: SampleApp) => Promise<void>,
 ): Promise<void> {
   const { url: databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  await seedSampleShop(databaseUrl, 14);
+  await SHOP_SEEDERS[shop](databaseUrl);
   const inbox = await startInbox();
   const server = await startLocalServer({ databaseUrl, inbox, webDirectory: resolve('dist/web') });
   const browser = await chromium.launch({ executablePath: findChromium() });
@@ -42,8 +60,7 @@ export async function withSampleApp(
       viewport: { width: 360, height: 720 },
     });
     const page = await context.newPage();
-    await signInOnPage(page, SAMPLE_OWNER, inbox);
-    await task(page, databaseUrl);
+    await task({ page, databaseUrl, signIn: () => signInOnPage(page, SAMPLE_OWNER, inbox) });
   } finally {
     await browser.close();
     await Promise.all([server.close(), inbox.close()]);

@@ -26,7 +26,7 @@ const isStockBalance = and(eq(balances.subjectId, products.id), eq(balances.ledg
 
 export const isNotDeleted = eq(products.deleted, false);
 export const isStocked = eq(products.tracksStock, true);
-export const isOnSale = and(isNotDeleted, eq(products.archived, false));
+const isOnSale = and(isNotDeleted, eq(products.archived, false));
 
 function matchFilter(filter: ProductFilter, store: Store): SQL | undefined {
   const threshold = sql`coalesce(${products.lowStockThreshold}, ${store.defaultLowStock}) * ${ONE_UNIT}`;

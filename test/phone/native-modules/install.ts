@@ -15,6 +15,7 @@ jest.mock('expo-crypto', () => ({
 }));
 jest.mock('expo-localization', () => ({
   useLocales: () => [{ languageCode: 'fr' }],
+  useCalendars: () => [{ timeZone: 'Africa/Abidjan' }],
   getLocales: () => [{ languageCode: 'fr' }],
 }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
