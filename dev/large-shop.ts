@@ -16,13 +16,12 @@ import { formatReceiptNumber } from '@/domain/receipt-number';
 import type { Store } from '@/domain/records/store';
 import type { Change } from '@/domain/sync/change';
 import { APPLIED_STATUS, pushResponseSchema } from '@/domain/sync/protocol';
-import { formatTimestamp } from '@/domain/time';
+import { DAY_MS, formatTimestamp } from '@/domain/time';
 import type { StoreContext } from '@/services/context';
 import type { ChangeDraft } from '@/services/records/commit-changes';
 import { getStore } from '@/services/store/workspace';
 import { callSyncRoute } from '@/services/sync/sync-api';
 
-const DAY_MS = 86_400_000;
 const LINES_PER_SALE = 3;
 
 export type ShopSize = { productCount: number; customerCount: number; saleCount: number; dayCount: number };

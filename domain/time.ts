@@ -4,6 +4,12 @@ export type Timestamp = string;
 /** A calendar day in the store's time zone, as `YYYY-MM-DD`. */
 export type BusinessDay = string;
 
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Sorts after every timestamp. */
+export const END_OF_TIME = '9999';
+
 /** Constructing a formatter is slow on Android, so there is one per time zone. */
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 

@@ -93,7 +93,7 @@ export function joinDetails(details: (string | null | undefined | false)[]): str
   return details.filter(Boolean).join(' · ');
 }
 
-export function joinLines(lines: (string | null)[]): string {
+export function joinLines(lines: (string | null | false)[]): string {
   return lines.filter(Boolean).join('\n');
 }
 

@@ -1,1 +1,1 @@
-export { ReturnScreen as default } from '@/components/sales/return-screens';
+export { ReturnScreen as default } from '@/components/sales/return-screen';

@@ -8,11 +8,9 @@ import { BrandMark } from '@/components/shell/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
 import { screenStyles } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACING } from '@/constants/layout';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useSettingsUpdate } from '@/hooks/use-settings-update';
 import { useLanguage } from '@/providers/language-provider';
 import { usePalette } from '@/providers/palette-provider';
@@ -20,11 +18,6 @@ import { usePalette } from '@/providers/palette-provider';
 const CARD_OVERLAP = 40;
 /** Keeps the submit button visible under the last field. */
 const FIELD_CLEARANCE = 100;
-
-export function OfflineNotice({ text }: { text?: string }): ReactNode {
-  const { t } = useTranslation();
-  return !useIsOnline() && <Notice hue="yellow" icon="wifi-off" text={text ?? t('account.needsNetwork')} />;
-}
 
 type AccountFrameProps = { headline: string; sentence: string; children: ReactNode };
 

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
+import { AccountFrame } from '@/components/account/account-frame';
 import { AccountLinks } from '@/components/account/account-links';
 import { DeviceNotices } from '@/components/account/device-notices';
 import { SelectField } from '@/components/forms/choice-fields';
@@ -17,6 +17,7 @@ import {
   useCountryOptions,
   VatFields,
 } from '@/components/settings/store-fields';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { Button } from '@/components/ui/button';
 import { COUNTRIES, findCountryOfContact, type CountryCode } from '@/domain/countries';
 import { DEFAULT_LOW_STOCK } from '@/domain/records/store';

@@ -4,9 +4,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
+import { AccountFrame } from '@/components/account/account-frame';
 import { FormError } from '@/components/forms/form-layout';
 import { NewPasswordField, PasswordField, TextField } from '@/components/forms/text-field';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { typedCodeSchema } from '@/domain/account/contact';

@@ -4,10 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
+import { AccountFrame } from '@/components/account/account-frame';
 import { ContactField, useContactSchema } from '@/components/account/contact-field';
 import { FormError } from '@/components/forms/form-layout';
 import { NewPasswordField, TextField } from '@/components/forms/text-field';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { Button } from '@/components/ui/button';
 import { typedCodeSchema } from '@/domain/account/contact';
 import { newPasswordSchema } from '@/domain/account/protocol';

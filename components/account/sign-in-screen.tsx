@@ -4,12 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
+import { AccountFrame } from '@/components/account/account-frame';
 import { ContactField, useContactSchema } from '@/components/account/contact-field';
 import { DeviceNotices } from '@/components/account/device-notices';
 import { ServerAddressButton } from '@/components/account/server-address-button';
 import { FormError } from '@/components/forms/form-layout';
 import { PasswordField } from '@/components/forms/text-field';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { passwordSchema } from '@/domain/account/protocol';

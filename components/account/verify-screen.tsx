@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AccountFrame, OfflineNotice } from '@/components/account/account-frame';
+import { AccountFrame } from '@/components/account/account-frame';
 import { FormError } from '@/components/forms/form-layout';
 import { TextField } from '@/components/forms/text-field';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { CODE_DIGIT_COUNT } from '@/domain/account/protocol';

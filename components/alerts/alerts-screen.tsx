@@ -12,7 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { Amount, Text } from '@/components/ui/text';
 import { isAlertRecipient } from '@/domain/records/stock-alert';
 import { useAction } from '@/hooks/use-action';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePagedQuery } from '@/hooks/use-store-query';
 import { useCapabilities } from '@/providers/capabilities-provider';
 import { useWorkspace } from '@/providers/store-provider';
@@ -41,8 +41,7 @@ function NotificationOffer(): ReactNode {
 }
 
 function AlertRow({ alert }: { alert: AlertEntry }): ReactNode {
-  const { t } = useTranslation();
-  const { formatQuantity, formatShortDateTime } = useFormatter();
+  const { t, formatQuantity, formatShortDateTime } = useLocalizer();
   const { product } = alert;
   const isCurrent = alert.isOpen && product.stockLevel !== 'normal';
   return (

@@ -17,17 +17,21 @@ export function StatementScreen(): ReactNode {
   const localizer = useLocalizer();
   const { store } = useWorkspace();
   const { customerId } = useLocalSearchParams<{ customerId: string }>();
-  const lines = useStoreQuery(listStatement, customerId, LATEST_ENTRIES).data ?? [];
+  const linesQuery = useStoreQuery(listStatement, customerId, LATEST_ENTRIES);
   const title = localizer.t('credit.statement');
   return (
     <RecordScreen title={title} query={useStoreQuery(findCustomer, customerId)}>
       {(customer) => (
-        <SlipScreen
-          title={title}
-          documentTitle={`${title} ${customer.name}`}
-          header={<HistoryNotice />}
-          blocks={listStatementBlocks(customer, lines, store, localizer)}
-        />
+        <RecordScreen title={title} query={linesQuery}>
+          {(lines) => (
+            <SlipScreen
+              title={title}
+              documentTitle={`${title} ${customer.name}`}
+              header={<HistoryNotice />}
+              blocks={listStatementBlocks(customer, lines, store, localizer)}
+            />
+          )}
+        </RecordScreen>
       )}
     </RecordScreen>
   );

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { PeriodChips } from '@/components/periods/period-chips';
 import { Button } from '@/components/ui/button';
@@ -13,7 +12,7 @@ import { Amount } from '@/components/ui/text';
 import { ValueRow } from '@/components/ui/value-row';
 import { sumValues } from '@/domain/money';
 import { resolvePeriod, type DayRange } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePeriodParameter } from '@/hooks/use-period-parameter';
 import { usePermission } from '@/hooks/use-permission';
 import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
@@ -22,8 +21,7 @@ import { joinDetails } from '@/lib/format';
 import { listCategoryTotals, listExpenses } from '@/services/expenses/expenses';
 
 function CategoryTotals({ range }: { range: DayRange }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   const totals = useStoreQuery(listCategoryTotals, range).data ?? [];
   if (totals.length === 0) return null;
   return (
@@ -47,8 +45,7 @@ function CategoryTotals({ range }: { range: DayRange }): ReactNode {
 }
 
 export function ExpensesScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDay, formatMoney } = useFormatter();
+  const { t, formatDay, formatMoney } = useLocalizer();
   const canManage = usePermission('manage_expenses');
   const [chosenPeriod, setPeriod] = usePeriodParameter();
   const period = chosenPeriod ?? 'month';

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PeriodChips } from '@/components/periods/period-chips';
@@ -13,7 +12,7 @@ import type { Hue } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { computeChangePct, type Figures } from '@/domain/figures';
 import { getPreviousRange, resolvePeriod, serializePeriod, type Period } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
 import { compareFigures } from '@/services/reports/figures';
@@ -25,8 +24,7 @@ export function FiguresCard({
   period: Period;
   onChangePeriod: (period: Period) => void;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatInteger, formatPercentage } = useFormatter();
+  const { t, formatMoney, formatInteger, formatPercentage } = useLocalizer();
   const today = useToday();
   const range = resolvePeriod(period, today);
   const query = useStoreQuery(compareFigures, range, getPreviousRange(period, today));

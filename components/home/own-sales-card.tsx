@@ -1,19 +1,17 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
 import { Row } from '@/components/ui/layout';
 import { QueryView } from '@/components/ui/query-view';
 import { resolvePeriod } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
 import { getFigures } from '@/services/reports/figures';
 
 export function OwnSalesCard(): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatInteger } = useFormatter();
+  const { t, formatMoney, formatInteger } = useLocalizer();
   const query = useStoreQuery(getFigures, resolvePeriod('today', useToday()));
   return (
     <Card title={t('home.ownSalesToday')}>

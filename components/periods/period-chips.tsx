@@ -1,12 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RangeSheet } from '@/components/periods/range-sheet';
 import { ChoiceChips } from '@/components/ui/chips';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { PERIOD_PRESETS, type Period } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 
 const CHOICES = [...PERIOD_PRESETS, 'custom'] as const;
 
@@ -17,8 +16,7 @@ export function PeriodChips({
   value: Period;
   onChange: (period: Period) => void;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatRange } = useFormatter();
+  const { t, formatRange } = useLocalizer();
   const [isPickingRange, setIsPickingRange] = useState(false);
   const isCustom = typeof value === 'object';
   return (

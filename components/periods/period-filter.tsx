@@ -1,10 +1,9 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { RangeSheet } from '@/components/periods/range-sheet';
 import { FilterChip } from '@/components/ui/filter-chip';
 import { PERIOD_PRESETS, type Period } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 
 export function PeriodFilter({
   value,
@@ -13,8 +12,7 @@ export function PeriodFilter({
   value: Period | null;
   onChange: (period: Period | null) => void;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatRange } = useFormatter();
+  const { t, formatRange } = useLocalizer();
   const [isPickingRange, setIsPickingRange] = useState(false);
   const isCustom = value !== null && typeof value === 'object';
   const options = [

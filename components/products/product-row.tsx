@@ -5,6 +5,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Amount } from '@/components/ui/text';
 import { splitIntoPacks } from '@/domain/packs';
 import { useLocalizer } from '@/hooks/use-formatter';
+import { joinLines } from '@/lib/format';
 import { formatStock } from '@/lib/pack-names';
 import type { StockedProduct } from '@/services/products/product-queries';
 
@@ -24,9 +25,7 @@ export function ProductRow({
     <ListRow
       badge={{ name: product.name, hue: product.archived ? 'slate' : STOCK_LEVEL_HUES[product.stockLevel] }}
       title={product.name}
-      detail={[`${formatMoney(product.salePrice)} / ${product.unit}`, stockInPacks]
-        .filter(Boolean)
-        .join('\n')}
+      detail={joinLines([`${formatMoney(product.salePrice)} / ${product.unit}`, stockInPacks])}
       onPress={onPress}
     >
       {tracksStock && <Amount>{t('products.stockCount', { quantity: formatQuantity(stockQty) })}</Amount>}

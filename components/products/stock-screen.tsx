@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ProductRow } from '@/components/products/product-row';
 import { ProductSearchBar } from '@/components/products/product-search-bar';
-import { ShareOrderButton, StockActions } from '@/components/stock/stock-actions';
+import { ShareOrderButton } from '@/components/stock/share-order-button';
+import { StockActions } from '@/components/stock/stock-actions';
 import { IconButton } from '@/components/ui/button';
 import { IntroCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
@@ -12,7 +13,7 @@ import { Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import type { Hue } from '@/constants/colors';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
 import { useWorkspace } from '@/providers/store-provider';
@@ -26,8 +27,7 @@ const FILTERS: { filter: ProductFilter; hue: Hue }[] = [
 ];
 
 function StockCounters({ selectedFilter }: { selectedFilter: ProductFilter }): ReactNode {
-  const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { t, formatInteger } = useLocalizer();
   const counts = useStoreQuery(countProducts).data;
   const showsArchived = selectedFilter === 'archived' || Boolean(counts?.archived);
   return (

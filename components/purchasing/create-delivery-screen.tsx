@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { DateTimeSheet } from '@/components/periods/date-time-sheet';
 import { DeliveryLineSheet } from '@/components/purchasing/delivery-line-sheet';
@@ -17,7 +16,7 @@ import { ValueRow } from '@/components/ui/value-row';
 import { useAction } from '@/hooks/use-action';
 import { useDeliveryHeader } from '@/hooks/use-delivery-header';
 import { useDraftAccess } from '@/hooks/use-draft';
-import { useFormatter, useLocalizer } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
 import { appendPackName, describeStock } from '@/lib/pack-names';
@@ -29,8 +28,7 @@ import { summarizeDraft, type DraftProduct } from '@/services/stock/draft-lines'
 import { getCurrentTime } from '@/services/store/store-time';
 
 function DeliveryHeaderCard(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { t, formatDateTime } = useLocalizer();
   const [{ supplierId, receivedAt }, updateHeader] = useDeliveryHeader();
   const [isPickingTime, setIsPickingTime] = useState(false);
   const supplier = useStoreQuery(findSupplier, supplierId ?? '').data;
@@ -82,8 +80,7 @@ function DeliveryRow({ product, onPress }: { product: DraftProduct; onPress: () 
 }
 
 export function CreateDeliveryScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   const { context } = useStoreSession();
   const { setDraft } = useDraftAccess('delivery');
   const [{ supplierId, receivedAt }] = useDeliveryHeader();

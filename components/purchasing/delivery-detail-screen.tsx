@@ -15,7 +15,7 @@ import { RecordScreen } from '@/components/ui/record-screen';
 import { Screen } from '@/components/ui/screen';
 import { Amount } from '@/components/ui/text';
 import { computeLineCost } from '@/domain/records/delivery';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { appendPackName } from '@/lib/pack-names';
@@ -23,8 +23,7 @@ import { useStoreSession } from '@/providers/store-provider';
 import { cancelDelivery, findDelivery, type DeliveryDetail } from '@/services/purchasing/deliveries';
 
 function DeliveryIntro({ delivery }: { delivery: DeliveryDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDateTime, formatInteger, formatMoney } = useFormatter();
+  const { t, formatDateTime, formatInteger, formatMoney } = useLocalizer();
   const { cancelledAt, cancelledByName: name, cancellationReason: reason } = delivery;
   return (
     <>
@@ -60,8 +59,7 @@ function DeliveryIntro({ delivery }: { delivery: DeliveryDetail }): ReactNode {
 }
 
 function DeliveryView({ delivery }: { delivery: DeliveryDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useFormatter();
+  const { t, formatMoney, formatQuantity } = useLocalizer();
   const { context } = useStoreSession();
   const canCancel = usePermission('receive_delivery') && delivery.cancelledAt === null;
   const [isCancelling, setIsCancelling] = useState(false);

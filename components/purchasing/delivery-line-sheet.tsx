@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { FieldPair } from '@/components/forms/form-layout';
@@ -14,7 +13,7 @@ import { computeLineCost, isLineInRange } from '@/domain/records/delivery';
 import { computeCostValue } from '@/domain/records/product-cost';
 import { moneySchema, positiveQuantitySchema } from '@/domain/schemas';
 import { useForm } from '@/hooks/use-form';
-import { useFormatter, useNumberCodecs } from '@/hooks/use-formatter';
+import { useLocalizer, useNumberCodecs } from '@/hooks/use-formatter';
 import { useStoreSession, useWorkspace } from '@/providers/store-provider';
 import { saveDraftLines } from '@/services/stock/draft-lines';
 
@@ -25,8 +24,7 @@ export function DeliveryLineSheet({
   onSaved,
   onClose,
 }: LineSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   const { context } = useStoreSession();
   const { quantity, money } = useNumberCodecs();
   const costHint = useWorkspace().store.vatRatePct > 0 ? t('products.costHint') : undefined;

@@ -1,19 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
 import { Amount } from '@/components/ui/text';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePagedQuery } from '@/hooks/use-store-query';
 import { joinDetails } from '@/lib/format';
 import { listDeliveries } from '@/services/purchasing/deliveries';
 
 export function DeliveryList({ supplierId, header }: { supplierId?: string; header: ReactNode }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatDay } = useFormatter();
+  const { t, formatMoney, formatDay } = useLocalizer();
   return (
     <PagedList
       query={usePagedQuery(listDeliveries, { supplierId })}

@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
@@ -8,7 +7,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { ValueRow } from '@/components/ui/value-row';
 import type { Figures } from '@/domain/figures';
 import { serializePeriod, type DayRange } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { countProductsWithoutCost } from '@/services/reports/product-figures';
 
@@ -21,8 +20,7 @@ export function MarginSheet({
   range: DayRange;
   onClose: () => void;
 }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   const uncostedCount = useStoreQuery(countProductsWithoutCost, range).data ?? 0;
 
   function openProductReport(): void {

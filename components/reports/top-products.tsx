@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/card';
 import { ChoiceChips } from '@/components/ui/chips';
@@ -8,13 +7,13 @@ import { QueryView } from '@/components/ui/query-view';
 import { Ranking } from '@/components/ui/ranking';
 import { Text } from '@/components/ui/text';
 import type { DayRange } from '@/domain/periods';
-import { useFormatter } from '@/hooks/use-formatter';
+import { NO_PRODUCT_ID } from '@/domain/sync/effects';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { getFiguresName, listTopProducts, type ProductRanking } from '@/services/reports/product-figures';
 
 export function TopProducts({ range }: { range: DayRange }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatQuantity } = useFormatter();
+  const { t, formatMoney, formatQuantity } = useLocalizer();
   const [ranking, setRanking] = useState<ProductRanking>('revenue');
   const formatValue = ranking === 'revenue' ? formatMoney : formatQuantity;
   return (
@@ -39,7 +38,10 @@ export function TopProducts({ range }: { range: DayRange }): ReactNode {
                 label: getFiguresName(product, t),
                 value: product[ranking],
                 valueText: formatValue(product[ranking]),
-                onPress: () => router.push(`/products/${product.productId}`),
+                onPress:
+                  product.productId === NO_PRODUCT_ID
+                    ? undefined
+                    : () => router.push(`/products/${product.productId}`),
               }))}
             />
           )

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ActionTile } from '@/components/ui/action-tile';
 import { IntroCard } from '@/components/ui/card';
 import { FigureTile } from '@/components/ui/figure-tile';
 import { Row } from '@/components/ui/layout';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePermission } from '@/hooks/use-permission';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useToday } from '@/hooks/use-today';
@@ -21,12 +20,11 @@ type SalesHeaderProps = {
 };
 
 export function SalesHeader({ selectedCounter, onToggleCounter }: SalesHeaderProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatInteger } = useFormatter();
+  const { t, formatInteger } = useLocalizer();
   const canSell = usePermission('sell');
   const canManageExpenses = usePermission('manage_expenses');
-  const todayCount = useStoreQuery(countSalesOnDay, useToday()).data ?? 0;
-  const { pendingCount = 0, errorCount = 0 } = useStoreQuery(countUnsyncedChanges).data ?? {};
+  const todayCount = useStoreQuery(countSalesOnDay, useToday()).data;
+  const unsynced = useStoreQuery(countUnsyncedChanges).data;
   return (
     <>
       <IntroCard overline={useWorkspace().store.name} title={t('tabs.sales')}>
@@ -35,15 +33,15 @@ export function SalesHeader({ selectedCounter, onToggleCounter }: SalesHeaderPro
             width="half"
             hue="blue"
             label={t('periods.today')}
-            value={formatInteger(todayCount)}
+            value={todayCount === undefined ? '…' : formatInteger(todayCount)}
             isSelected={selectedCounter === 'today'}
             onPress={() => onToggleCounter('today')}
           />
           <FigureTile
             width="half"
-            hue={errorCount > 0 ? 'red' : 'yellow'}
+            hue={unsynced?.errorCount ? 'red' : 'yellow'}
             label={t('sync.notSynced')}
-            value={formatInteger(pendingCount + errorCount)}
+            value={unsynced ? formatInteger(unsynced.pendingCount + unsynced.errorCount) : '…'}
             isSelected={selectedCounter === 'unsynced'}
             onPress={() => onToggleCounter('unsynced')}
           />

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OfflineNotice } from '@/components/account/account-frame';
 import { FormScreen } from '@/components/forms/form-screen';
 import { PasswordField, TextField } from '@/components/forms/text-field';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';

@@ -9,13 +9,12 @@ import { Text } from '@/components/ui/text';
 import { computeLoyaltyExample, loyaltyRulesSchema, type LoyaltyRules } from '@/domain/loyalty';
 import { useEditSubmission } from '@/hooks/use-edit-submission';
 import { useForm } from '@/hooks/use-form';
-import { useFormatter, useNumberCodecs } from '@/hooks/use-formatter';
+import { useLocalizer, useNumberCodecs } from '@/hooks/use-formatter';
 import { useWorkspace } from '@/providers/store-provider';
 import { updateStore } from '@/services/store/store-settings';
 
 function WorkedExample({ rules }: { rules: LoyaltyRules }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatPercentage } = useFormatter();
+  const { t, formatMoney, formatPercentage } = useLocalizer();
   const { spent, points, reward, rewardPct } = computeLoyaltyExample(rules);
   return (
     <Card title={t('settings.example')}>

@@ -1,18 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { CountDifferences } from '@/components/stock/count-differences';
 import { QueryView } from '@/components/ui/query-view';
 import { Screen } from '@/components/ui/screen';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { joinDetails } from '@/lib/format';
 import { findCount } from '@/services/stock/counts';
 
 export function CountDetailScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { t, formatDateTime } = useLocalizer();
   const { stockCountId } = useLocalSearchParams<{ stockCountId: string }>();
   return (
     <Screen title={t('counts.count')}>

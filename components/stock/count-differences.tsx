@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { HistoryNotice } from '@/components/sync/history-notice';
 import { IntroCard } from '@/components/ui/card';
@@ -10,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { VirtualList } from '@/components/ui/paged-list';
 import { Amount } from '@/components/ui/text';
 import type { Hue } from '@/constants/colors';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { joinDetails } from '@/lib/format';
 import type { CountDifference, CountReview } from '@/services/stock/counts';
 
@@ -20,8 +19,7 @@ function getDifferenceHue(difference: number): Hue {
 }
 
 function DifferenceRow({ line }: { line: CountDifference }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDelta, formatMoney, formatQuantity } = useFormatter();
+  const { t, formatDelta, formatMoney, formatQuantity } = useLocalizer();
   const hue = getDifferenceHue(line.difference);
   return (
     <ListRow
@@ -46,8 +44,7 @@ function DifferenceRow({ line }: { line: CountDifference }): ReactNode {
 type CountDifferencesProps = { review: CountReview; overline: string; category: string | null };
 
 export function CountDifferences({ review, overline, category }: CountDifferencesProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatInteger, formatMoney } = useFormatter();
+  const { t, formatInteger, formatMoney } = useLocalizer();
   const { lines, differenceCount, totalValue } = review;
   return (
     <VirtualList

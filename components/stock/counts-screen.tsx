@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
@@ -10,7 +9,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Pill } from '@/components/ui/pill';
 import { Screen } from '@/components/ui/screen';
 import { useDraftAccess } from '@/hooks/use-draft';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { usePagedQuery, useStoreQuery } from '@/hooks/use-store-query';
 import { joinDetails } from '@/lib/format';
 import { listValuesInUse } from '@/services/products/product-queries';
@@ -18,8 +17,7 @@ import { listCounts } from '@/services/stock/counts';
 import { summarizeDraft } from '@/services/stock/draft-lines';
 
 export function CountsScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { formatShortDateTime } = useFormatter();
+  const { t, formatShortDateTime } = useLocalizer();
   const { setDraft } = useDraftAccess('count');
   const [isChoosingScope, setIsChoosingScope] = useState(false);
   const openLineCount = useStoreQuery(summarizeDraft, 'count').data?.lineCount ?? 0;

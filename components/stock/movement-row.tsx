@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import type { BadgeProps } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { Amount, Text } from '@/components/ui/text';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { joinDetails, joinLines } from '@/lib/format';
 import type { MovementDetail, MovementSource } from '@/services/stock/movements';
@@ -20,8 +19,7 @@ const BADGES: Record<MovementSource, BadgeProps> = {
 };
 
 export function MovementRow({ movement }: { movement: MovementDetail }): ReactNode {
-  const { t } = useTranslation();
-  const { formatDelta, formatQuantity, formatShortDateTime } = useFormatter();
+  const { t, formatDelta, formatQuantity, formatShortDateTime } = useLocalizer();
   const { source, cause } = movement;
   return (
     <ListRow

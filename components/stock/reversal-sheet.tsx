@@ -5,7 +5,10 @@ import { z } from 'zod';
 import { ChipsField } from '@/components/forms/choice-fields';
 import { FormSheet } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
+import { QueryFallback } from '@/components/ui/query-view';
+import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import type { Product } from '@/domain/records/product';
 import { noteSchema } from '@/domain/schemas';
 import type { Timestamp } from '@/domain/time';
 import { useForm } from '@/hooks/use-form';
@@ -27,17 +30,16 @@ type ReversalSheetProps = {
   onClose: () => void;
 };
 
-/** Asks for the reason for a reversal and, if a product was counted since, whether that count was right. */
-export function ReversalSheet({
+type ReversalFormProps = Omit<ReversalSheetProps, 'productIds' | 'movedAt'> & { countedProducts: Product[] };
+
+function ReversalForm({
   message,
   reasons,
-  productIds,
-  movedAt,
+  countedProducts,
   onSubmit,
   ...sheetProps
-}: ReversalSheetProps): ReactNode {
+}: ReversalFormProps): ReactNode {
   const { t } = useTranslation();
-  const countedProducts = useStoreQuery(listProductsCountedSince, productIds, movedAt).data ?? [];
   const form = useForm({
     initialValues: { reason: '', wasCountRight: null },
     schema: z.object({
@@ -70,5 +72,18 @@ export function ReversalSheet({
         />
       )}
     </FormSheet>
+  );
+}
+
+/** Asks for the reason for a reversal and, if a product was counted since, whether that count was right. */
+export function ReversalSheet({ productIds, movedAt, ...props }: ReversalSheetProps): ReactNode {
+  const query = useStoreQuery(listProductsCountedSince, productIds, movedAt);
+  if (query.data) return <ReversalForm countedProducts={query.data} {...props} />;
+  return (
+    query.error && (
+      <Sheet title={props.title} onClose={props.onClose}>
+        <QueryFallback query={query} />
+      </Sheet>
+    )
   );
 }

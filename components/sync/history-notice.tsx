@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { getSyncProgress } from '@/services/sync/device-state';
 
 /** Says that figures are incomplete for as long as history is downloading. */
 export function HistoryNotice(): ReactNode {
-  const { t } = useTranslation();
-  const { formatPercentage } = useFormatter();
+  const { t, formatPercentage } = useLocalizer();
   const historyPct = useStoreQuery(getSyncProgress).data?.historyPct ?? 100;
   if (historyPct === 100) return null;
   return (

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useStoreQuery } from '@/hooks/use-store-query';
 import { useSyncStatus } from '@/hooks/use-sync-status';
 import { showMessage } from '@/providers/messages';
@@ -12,8 +11,7 @@ import { useStoreSession } from '@/providers/store-provider';
 import { getSyncProgress } from '@/services/sync/device-state';
 
 export function SyncNowButton(): ReactNode {
-  const { t } = useTranslation();
-  const { formatDateTime } = useFormatter();
+  const { t, formatDateTime } = useLocalizer();
   const { syncLoop } = useStoreSession();
   const { problem } = useSyncStatus();
   const lastSyncedAt = useStoreQuery(getSyncProgress).data?.lastSyncedAt;

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Amount, Text } from '@/components/ui/text';
 import { useAction } from '@/hooks/use-action';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useRecordLink } from '@/hooks/use-record-link';
 import { usePagedQuery } from '@/hooks/use-store-query';
 import { joinDetails } from '@/lib/format';
@@ -51,8 +51,7 @@ function RefusalActions({ change }: { change: UnsyncedChange }): ReactNode {
 }
 
 function UnsyncedRow({ change }: { change: UnsyncedChange }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney, formatShortDateTime } = useFormatter();
+  const { t, formatMoney, formatShortDateTime } = useLocalizer();
   const state = change.state === 'error' ? 'error' : 'pending';
   return (
     <ListRow

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { OfflineNotice } from '@/components/account/account-frame';
 import { CONTACT_INPUT_PROPS } from '@/components/account/contact-field';
 import { ChipsField } from '@/components/forms/choice-fields';
 import { FormScreen } from '@/components/forms/form-screen';
 import { TextField } from '@/components/forms/text-field';
+import { OfflineNotice } from '@/components/sync/offline-notice';
 import { useRoleOptions } from '@/components/team/role-options';
 import { Card } from '@/components/ui/card';
 import { RecordScreen } from '@/components/ui/record-screen';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -9,12 +8,11 @@ import { Amount, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { computeCartTotals } from '@/domain/cart';
 import { useCart } from '@/hooks/use-cart';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { useWorkspace } from '@/providers/store-provider';
 
 export function CartBar({ onOpenCart, onPay }: { onOpenCart: () => void; onPay: () => void }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   const cart = useCart();
   const total = formatMoney(computeCartTotals(cart, useWorkspace().store).total);
   const lineCount = t('common.lineCount', { count: cart.lines.length });

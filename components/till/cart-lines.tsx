@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/layout';
 import type { CartLine } from '@/domain/cart';
 import { computeLineNet } from '@/domain/sale-totals';
 import { useCart } from '@/hooks/use-cart';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { getLineName } from '@/lib/pack-names';
 import { usePalette } from '@/providers/palette-provider';
 
@@ -21,8 +21,7 @@ export const CART_ROW_HEIGHT = 72;
 type CartLinesProps = { onEditLine: (lineKey: string) => void };
 
 function CartLineRow({ line, onEditLine }: CartLinesProps & { line: CartLine }): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   return (
     <Row style={[styles.row, { borderColor: usePalette().outline }]}>
       <Touchable onPress={() => onEditLine(line.key)} style={styles.description}>

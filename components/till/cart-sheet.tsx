@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { ValueRow } from '@/components/ui/value-row';
 import { computeCartTotals, EMPTY_CART } from '@/domain/cart';
 import { useCart, useCartEditor } from '@/hooks/use-cart';
-import { useFormatter } from '@/hooks/use-formatter';
+import { useLocalizer } from '@/hooks/use-formatter';
 import { showMessage } from '@/providers/messages';
 import { useWorkspace } from '@/providers/store-provider';
 
@@ -48,8 +48,7 @@ type CartSheetProps = {
 };
 
 export function CartSheet({ action, canPark, onEditLine, onClose }: CartSheetProps): ReactNode {
-  const { t } = useTranslation();
-  const { formatMoney } = useFormatter();
+  const { t, formatMoney } = useLocalizer();
   const cart = useCart();
   const { total } = computeCartTotals(cart, useWorkspace().store);
   const rowCount = Math.min(Math.max(cart.lines.length, MIN_VISIBLE_ROW_COUNT), MAX_VISIBLE_ROW_COUNT);

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
-import { Amount } from '@/components/ui/text';
+import { Amount, useFittingVariant } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/layout';
 import { usePalette } from '@/providers/palette-provider';
 
-const MAX_LARGE_VALUE_LENGTH = 4;
+const MAX_HEADING_LENGTH = 4;
 
 type StepperProps = {
   itemName: string;
@@ -27,7 +27,7 @@ export function Stepper({ itemName, value, onStep, onEdit }: StepperProps): Reac
         onPress={onEdit}
         style={styles.value}
       >
-        <Amount variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'pill' : 'heading'}>{value}</Amount>
+        <Amount variant={useFittingVariant(value, MAX_HEADING_LENGTH)}>{value}</Amount>
       </Touchable>
       <IconButton icon="plus" label={t('common.increase', { name: itemName })} onPress={() => onStep(1)} />
     </View>

@@ -17,6 +17,7 @@ import { createSeededRandom } from '@/dev/seeded-random';
 import { startInbox } from '@/dev/stand-ins/inbox';
 import { COUNTRIES } from '@/domain/countries';
 import type { StoreSetup } from '@/domain/records/store';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
 import { findUserByContact } from '@/server/auth/users';
 import { pushAndSignOut } from '@/services/account/sign-out';
 import { openShift } from '@/services/cash/cash-up';
@@ -24,9 +25,6 @@ import type { StoreContext } from '@/services/context';
 import { voidSale } from '@/services/sales/void-sale';
 import { updateStore } from '@/services/store/store-settings';
 import { syncOnce } from '@/services/sync/sync-once';
-
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 
 export const SAMPLE_STORE: StoreSetup = {
   name: 'Boutique Awa',

@@ -1,8 +1,8 @@
 import { addPhone, restartPhone } from '@/dev/simulation/phones';
 import type { Phone, World } from '@/dev/simulation/world';
+import { HOUR_MS } from '@/domain/time';
 
 const MAX_PHONE_COUNT = 6;
-const HOUR_MS = 3_600_000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 
 type Fault = { weight: number; inject: (world: World, phone: Phone) => Promise<unknown> | void };

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@/domain/time';
+
 export type ClockState = {
   /** Added to the device's clock to get the server's time. */
   clockOffsetMs: number;
@@ -10,7 +12,6 @@ export type ClockState = {
 /** A smaller step backwards is jitter or a burst of stamps, not a clock that was reset. */
 const RESET_THRESHOLD_MS = 2 * 60_000;
 
-const DAY_MS = 86_400_000;
 /** A phone that loses its clock falls back by years. */
 const LOST_CLOCK_OFFSET_MS = 90 * DAY_MS;
 

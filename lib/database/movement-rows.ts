@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 
 import type { StockMovement } from '@/domain/sync/effects';
-import type { Timestamp } from '@/domain/time';
+import { END_OF_TIME, type Timestamp } from '@/domain/time';
 import { deleteRows, insertMissingRows, upsertRows } from '@/lib/database/bulk-write';
 import type { Database } from '@/lib/database/database';
 import { movementPeriods, stockMovements } from '@/lib/database/schema/stock';
@@ -11,8 +11,6 @@ import { movementPeriods, stockMovements } from '@/lib/database/schema/stock';
  * rather than one for each line. A period is this much of a timestamp: `2027-01-1` is 10 to 19 January.
  */
 const PERIOD_LENGTH = 9;
-
-export const END_OF_TIME = '9999';
 
 export function buildMovementRow(movement: StockMovement): typeof stockMovements.$inferInsert {
   return Object.assign({ period: movement.at.slice(0, PERIOD_LENGTH) }, movement);

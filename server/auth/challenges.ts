@@ -7,8 +7,8 @@ import {
   type RequestBody,
 } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
-import { formatTimestamp, type Timestamp } from '@/domain/time';
-import { HOUR_MS, limitGuesses } from '@/server/auth/attempt-limits';
+import { HOUR_MS, formatTimestamp, type Timestamp } from '@/domain/time';
+import { limitGuesses } from '@/server/auth/attempt-limits';
 import { generateCode, generateToken, hashSecret } from '@/server/auth/secrets';
 import type { ServerContext } from '@/server/context';
 import { challenges } from '@/server/database/schema/accounts';

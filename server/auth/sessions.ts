@@ -3,8 +3,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import type { Client, TokenPair } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
-import { formatTimestamp, type Timestamp } from '@/domain/time';
-import { HOUR_MS } from '@/server/auth/attempt-limits';
+import { HOUR_MS, formatTimestamp, type Timestamp } from '@/domain/time';
 import { generateToken, hashSecret } from '@/server/auth/secrets';
 import type { ServerContext } from '@/server/context';
 import { definePreparedQuery, type PreparedQuery } from '@/server/database/prepared-query';

@@ -2,7 +2,8 @@ import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 import { isPhoneContact } from '@/domain/account/contact';
 import { ApiError } from '@/domain/api-error';
-import { countAttempt, DAY_MS, HOUR_MS, type Requester } from '@/server/auth/attempt-limits';
+import { DAY_MS, HOUR_MS } from '@/domain/time';
+import { countAttempt, type Requester } from '@/server/auth/attempt-limits';
 import type { ServerContext } from '@/server/context';
 import type { SmsSender } from '@/server/messaging/sms-sender';
 import type { MessageContent } from '@/server/messaging/texts';

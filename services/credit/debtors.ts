@@ -2,11 +2,9 @@ import { sql } from 'drizzle-orm';
 
 import { getDebtAgeBand, type DebtAgeBand } from '@/domain/credit';
 import { sumValues, type Money } from '@/domain/money';
-import type { Timestamp } from '@/domain/time';
+import { DAY_MS, END_OF_TIME, type Timestamp } from '@/domain/time';
 import type { StoreContext } from '@/services/context';
 import { getCurrentTime } from '@/services/store/store-time';
-
-const DAY_MS = 86_400_000;
 
 /** `ageDays` is the age of the oldest part that is still unpaid. */
 export type Debtor = { id: string; name: string; phone: string | null; debt: Money; ageDays: number };
@@ -25,13 +23,14 @@ const isStandingCharge = sql`delta > 0 AND recordType != 'accountReversal'
 /** Repayments settle the oldest charges, so this walks back from each debtor's newest until the debt is covered. */
 function listUnpaidCharges(context: StoreContext): Promise<[string, Timestamp, Money][]> {
   return context.database.orm.values(sql`
-    WITH RECURSIVE charges (customerId, at, unpaid, uncovered) AS (
-      SELECT subjectId, '9999', 0, amount FROM balances WHERE ledger = 'debt' AND amount > 0
+    WITH RECURSIVE charges (customerId, at, refId, unpaid, uncovered) AS (
+      SELECT subjectId, ${END_OF_TIME}, '', 0, amount FROM balances WHERE ledger = 'debt' AND amount > 0
       UNION ALL
-      SELECT charges.customerId, entry.at, min(entry.delta, uncovered), uncovered - entry.delta
+      SELECT charges.customerId, entry.at, entry.refId, min(entry.delta, uncovered), uncovered - entry.delta
       FROM charges JOIN debt_entries entry ON entry.customerId = charges.customerId AND (entry.at, entry.refId) = (
-        SELECT at, refId FROM debt_entries WHERE customerId = charges.customerId AND at < charges.at AND ${isStandingCharge}
-        ORDER BY at DESC LIMIT 1)
+        SELECT at, refId FROM debt_entries
+        WHERE customerId = charges.customerId AND (at, refId) < (charges.at, charges.refId) AND ${isStandingCharge}
+        ORDER BY at DESC, refId DESC LIMIT 1)
       WHERE uncovered > 0)
     SELECT customerId, at, unpaid FROM charges WHERE unpaid > 0`);
 }

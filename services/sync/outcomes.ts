@@ -2,7 +2,7 @@ import { and, eq, getTableName, lt, sql } from 'drizzle-orm';
 
 import { groupItems, indexById } from '@/domain/collections';
 import { SET_ASIDE_STATUS, type Acknowledgement, type Refusal } from '@/domain/sync/protocol';
-import { formatTimestamp, type Timestamp } from '@/domain/time';
+import { DAY_MS, formatTimestamp, type Timestamp } from '@/domain/time';
 import { isAnyOf } from '@/lib/database/bulk-write';
 import { RECORD_TABLES } from '@/lib/database/record-tables';
 import { activityEntries } from '@/lib/database/schema/store';
@@ -11,7 +11,7 @@ import type { StoreContext } from '@/services/context';
 import { revertChange } from '@/services/records/revert-change';
 
 const MAX_REFUSAL_COUNT = 5;
-const RETENTION_MS = 30 * 24 * 3_600_000;
+const RETENTION_MS = 30 * DAY_MS;
 
 /** Idempotent: an acknowledgement arrives with the reply to the push, and again with a pull. */
 export async function recordAcknowledgements(

@@ -71,3 +71,11 @@ test('leaving a changed form asks first', async ({ owner }) => {
 
   await expect(owner.getField('Product name')).toHaveValue('Sugar');
 });
+
+test("a national number gets the prefix of the phone's time zone", async ({ openDevice }) => {
+  const device = await openDevice({ timezoneId: 'Africa/Bamako' });
+
+  await device.fillField('Phone or e-mail', '76 12 34 56');
+
+  await expect(device.getButton('+223')).toBeVisible();
+});

@@ -1,6 +1,7 @@
 import { fillShop } from '@/dev/large-shop';
 import { signInToStore } from '@/dev/node/sign-in';
 import { openTemporaryDevice } from '@/dev/node/temporary-device';
+import { listLayoutProblems } from '@/dev/screenshots/page-checks';
 import { renderHtml } from '@/lib/documents/render-html';
 import { createFormatter } from '@/lib/format';
 import { buildTable } from '@/lib/reports/report';
@@ -9,7 +10,7 @@ import { convertToPrintDocument } from '@/lib/reports/report-document';
 import { PASSWORD, readLatestCode } from './screens/account';
 import { exportReport, getTotals } from './screens/reports';
 import { addProduct } from './screens/stock';
-import { sellForCash } from './screens/till';
+import { confirmSale, fillCart, leaveReceipt, sellForCash } from './screens/till';
 import { printHtml } from './support/files';
 import { expect, test } from './support/fixtures';
 
@@ -99,4 +100,33 @@ test("check 11: the phone's HTML prints on A4 with repeated heads, one total and
   expect(text.match(/Product Revenue/g)).toHaveLength(pageCount);
   expect(text.match(/Total 118,000 F/g)).toHaveLength(1);
   for (const name of AWKWARD_NAMES) expect(text).toContain(name);
+});
+
+test('tapping above a bar of the chart shows that day', async ({ owner }) => {
+  await addProduct(owner);
+  await sellForCash(owner, ['Oil 1 L']);
+  const chart = owner.page.getByRole('img', { name: /1,180/ });
+  const [firstPoint] = (await chart.getAttribute('aria-label')).split(', ');
+
+  await chart.click({ position: { x: 5, y: 20 } });
+
+  await expect(owner.page.getByRole('group', { name: firstPoint })).toBeVisible();
+});
+
+test('nine-digit amounts are cut nowhere in a sale, and leave New sale in view', async ({ owner }) => {
+  await owner.page.setViewportSize({ width: 360, height: 640 });
+  await addProduct(owner, { price: 987_654_321 });
+
+  await fillCart(owner, []);
+  await owner.expectText('987,654,321');
+  expect(await listLayoutProblems(owner.page)).toEqual([]);
+  await owner.tapRow('Oil 1 L');
+  await owner.tapButton('Pay');
+  await confirmSale(owner);
+  expect(await listLayoutProblems(owner.page)).toEqual([]);
+  await leaveReceipt(owner);
+
+  await owner.expectValue('Average basket', '987,654,321 F');
+  expect(await listLayoutProblems(owner.page)).toEqual([]);
+  await expect(owner.getButton('New sale')).toBeInViewport({ ratio: 1 });
 });

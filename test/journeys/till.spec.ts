@@ -129,3 +129,15 @@ test('the till loads no more products while it is hidden behind the payment', as
 
   expect(await owner.page.getByText(/^Stock \d/).count()).toBeLessThanOrEqual(60);
 });
+
+test('a field that is refused after Enter keeps the focus', async ({ owner }) => {
+  await owner.tapButton('New sale');
+  await owner.tapButton('Free amount');
+  await expect(owner.getField('Amount')).toBeFocused();
+
+  await owner.page.keyboard.press('Enter');
+  await owner.page.getByRole('alert').waitFor();
+  await owner.page.keyboard.type('500', { delay: 50 });
+
+  await expect(owner.getField('Amount')).toHaveValue('500');
+});

@@ -6,6 +6,7 @@ import { getCreditBook } from '@/services/credit/debtors';
 import { listStatement } from '@/services/credit/statement';
 import { listUnreviewedExcesses } from '@/services/sales/returns';
 import { decideRecords } from '@/services/sales/set-aside';
+import { updateDeviceState } from '@/services/sync/device-state';
 
 import {
   addCustomer,
@@ -139,4 +140,24 @@ test("a deactivated cashier's repayment is set aside, and booked once accepted",
   await owner.sync();
 
   expect(await getDebt(owner, customer.id)).toBe(4000);
+});
+
+test('two tills that sell on credit in the same millisecond both count in the age of the debt', async () => {
+  const { device, customer } = await createShop();
+  await device.sync();
+  const second = await addDevice(device);
+  const stampMs = device.context.clock.getTimeMs() + 1000;
+  for (const { context } of [device, second]) {
+    await updateDeviceState(context.database, { clockOffsetMs: 0 });
+    await carryOverDebt({ ...context, clock: { getTimeMs: () => stampMs } }, customer, {
+      amount: 500,
+      note: null,
+    });
+  }
+  advanceTime(2000);
+  await syncDevices(device, second);
+
+  const { totalsByAge } = await getCreditBook(device.context);
+
+  expect(totalsByAge.week).toBe(1000);
 });

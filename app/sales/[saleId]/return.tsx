@@ -1,1 +1,1 @@
-export { CreateReturnScreen as default } from '@/components/sales/return-screens';
+export { CreateReturnScreen as default } from '@/components/sales/create-return-screen';
