@@ -68,11 +68,14 @@ export async function refreshQueries(client: QueryClient, writtenTables: Written
       writtenTables === 'all' || [...writtenTables].some((name) => tablesReadByQuery.get(query)?.has(name)),
   };
   // A query that no screen shows is dropped, so that a form never opens with outdated values.
-  client.removeQueries({
+  const unusedFilters = {
     ...filters,
-    predicate: (query) => filters.predicate(query) && !isQueryInUse(query),
-  });
+    predicate: (query: Query) => filters.predicate(query) && !isQueryInUse(query),
+  };
+  client.removeQueries(unusedFilters);
   // Invalidation alone would let a first fetch that started before the write finish with old rows.
   await client.cancelQueries(filters);
+  // The screen that wrote may have closed meanwhile.
+  client.removeQueries(unusedFilters);
   await client.invalidateQueries(filters);
 }

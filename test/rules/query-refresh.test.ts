@@ -31,3 +31,16 @@ test('a hidden screen shows its previous result until the new one is read', asyn
   expect(hiddenObserver.getCurrentResult().data).toBe(0);
   await expect.poll(() => hiddenObserver.getCurrentResult().data).toBe(5);
 });
+
+test('a screen that closes right after its write leaves no outdated result behind', async () => {
+  const client = createQueryClient();
+  const options = { queryKey: [...QUERY_KEYS.storeData, 'points'], queryFn: async () => 5 };
+  client.setQueryData(options.queryKey, 0);
+  const closeScreen = new QueryObserver(client, options).subscribe(() => {});
+
+  const refresh = refreshQueries(client, 'all');
+  closeScreen();
+  await refresh;
+
+  expect(new QueryObserver(client, options).getCurrentResult().data).toBeUndefined();
+});
