@@ -1,10 +1,9 @@
-import { gzipSync, strToU8 } from 'fflate';
-
 import type { HttpTransport } from '@/lib/capabilities';
 
-export type CompressBody = (body: string) => string | Uint8Array<ArrayBuffer>;
+export type CompressBody = (body: string) => string | Promise<ArrayBuffer>;
 
-export const gzipBody: CompressBody = (body) => new Uint8Array(gzipSync(strToU8(body), { mtime: 0 }));
+export const gzipBody: CompressBody = (body) =>
+  new Response(new Blob([body]).stream().pipeThrough(new CompressionStream('gzip'))).arrayBuffer();
 
 export function createFetchTransport(compressBody: CompressBody): HttpTransport {
   return {
@@ -13,7 +12,7 @@ export function createFetchTransport(compressBody: CompressBody): HttpTransport 
         method,
         signal,
         headers: shouldCompressBody ? { ...headers, 'content-encoding': 'gzip' } : headers,
-        body: body !== undefined && shouldCompressBody ? compressBody(body) : body,
+        body: body !== undefined && shouldCompressBody ? await compressBody(body) : body,
       });
       return { status: response.status, body: await response.text() };
     },

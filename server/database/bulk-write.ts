@@ -1,15 +1,10 @@
-import { getTableColumns, sql, type Column, type SQL } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 
 import type { Queryable } from '@/server/database/connection';
 import { definePreparedQuery } from '@/server/database/prepared-query';
 
 type RowWriter = (queryable: Queryable, rows: object[]) => Promise<void>;
-
-/** Like `inArray`, but with one parameter however many `ids` there are. */
-export function isAnyOf(column: Column, ids: string[]): SQL {
-  return sql`${column} = ANY(${sql.param(ids)})`;
-}
 
 /**
  * Returns a function that inserts rows with one statement and one JSON parameter.

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
 import type { RequestBody } from '@/domain/account/protocol';
 import { ApiError } from '@/domain/api-error';
@@ -6,7 +6,6 @@ import { foldText } from '@/domain/text';
 import { confirmPassword } from '@/server/auth/passwords';
 import type { Session } from '@/server/auth/sessions';
 import type { ServerContext } from '@/server/context';
-import { isAnyOf } from '@/server/database/bulk-write';
 import { stockMovements } from '@/server/database/schema/stock';
 import { deletedStores, sessionDevices } from '@/server/database/schema/stores';
 import { appliedChanges, balances, checkpoints, storeCounters } from '@/server/database/schema/sync';
@@ -56,6 +55,6 @@ export async function listDeletedStores(
   const rows = await context.database
     .select()
     .from(deletedStores)
-    .where(isAnyOf(deletedStores.storeId, storeIds));
+    .where(inArray(deletedStores.storeId, storeIds));
   return { deletedStoreIds: rows.map((row) => row.storeId) };
 }

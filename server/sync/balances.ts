@@ -3,11 +3,12 @@ import { sql } from 'drizzle-orm';
 import {
   addLedgerEntries,
   fillMissingBalances,
+  LEDGERS,
   type Balance,
   type BalanceChange,
 } from '@/domain/sync/balances';
 import { listLedgerEntries, type Effects } from '@/domain/sync/effects';
-import { defineRowWriter, isAnyOf } from '@/server/database/bulk-write';
+import { defineRowWriter } from '@/server/database/bulk-write';
 import type { Transaction } from '@/server/database/connection';
 import { definePreparedQuery, matchStoreRows } from '@/server/database/prepared-query';
 import { stockMovements } from '@/server/database/schema/stock';
@@ -21,7 +22,10 @@ export const balanceFields = {
 };
 
 export const selectBalances = definePreparedQuery((queryable) =>
-  queryable.select(balanceFields).from(balances).where(matchStoreRows(balances, balances.subjectId)),
+  queryable
+    .select(balanceFields)
+    .from(balances)
+    .where(matchStoreRows(balances, balances.subjectId, LEDGERS.length)),
 );
 
 const insertMovements = defineRowWriter(stockMovements);
@@ -38,10 +42,10 @@ async function recomputeStock(
       SELECT coalesce(sum(later.delta), 0) FROM stock_movements later
       WHERE later.store_id = ${storeId} AND later.product_id = latest.product_id AND later.at > latest.at
     ) AS amount
-    FROM (
-      SELECT DISTINCT ON (product_id) product_id, at, counted FROM stock_movements
-      WHERE store_id = ${storeId} AND ${isAnyOf(stockMovements.productId, productIds)} AND counted IS NOT NULL
-      ORDER BY product_id, at DESC, ref_id DESC
+    FROM unnest(${sql.param(productIds)}::uuid[]) counted_id, LATERAL (
+      SELECT product_id, at, counted FROM stock_movements
+      WHERE store_id = ${storeId} AND product_id = counted_id AND counted IS NOT NULL
+      ORDER BY at DESC, ref_id DESC LIMIT 1
     ) latest`);
   return rows.map((row) => ({
     ledger: 'stock',
