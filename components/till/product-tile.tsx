@@ -21,12 +21,12 @@ import type { StockedProduct } from '@/services/products/product-queries';
 
 type ProductTileProps = { product: StockedProduct; onEditLine: (lineKey: string) => void };
 
-/** The characters that fit beside the plus sign on a small phone. */
-const MAX_HEADING_LENGTH = 10;
+/** The digits that fit beside the plus sign on a small phone. */
+const HEADING_DIGIT_COUNT = 9;
 
 function Price({ amount }: { amount: Money }): ReactNode {
   const text = useFormatter().formatMoney(amount);
-  return <Amount variant={useFittingVariant(text, MAX_HEADING_LENGTH)}>{text}</Amount>;
+  return <Amount variant={useFittingVariant(text, HEADING_DIGIT_COUNT)}>{text}</Amount>;
 }
 
 function PackRow({ product, pack }: { product: StockedProduct; pack: Pack }): ReactNode {

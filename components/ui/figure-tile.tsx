@@ -8,8 +8,8 @@ import type { Hue } from '@/constants/colors';
 import { RADIUS, SPACING } from '@/constants/layout';
 import { usePalette } from '@/providers/palette-provider';
 
-/** The characters that fit in half a card on a small phone. */
-const MAX_HEADING_LENGTH = 12;
+/** The digits that fit in half a card on a small phone. */
+const HEADING_DIGIT_COUNT = 10;
 
 type FigureTileProps = {
   label: string;
@@ -34,7 +34,7 @@ export function FigureTile({
   isSelected,
 }: FigureTileProps): ReactNode {
   const colors = usePalette().hues[hue];
-  const variant = useFittingVariant(value, MAX_HEADING_LENGTH);
+  const variant = useFittingVariant(value, HEADING_DIGIT_COUNT);
   const style = [
     styles.tile,
     width && styles[width],

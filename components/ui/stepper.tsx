@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS } from '@/constants/layout';
 import { usePalette } from '@/providers/palette-provider';
 
-const MAX_HEADING_LENGTH = 4;
+const HEADING_DIGIT_COUNT = 4;
 
 type StepperProps = {
   itemName: string;
@@ -27,7 +27,7 @@ export function Stepper({ itemName, value, onStep, onEdit }: StepperProps): Reac
         onPress={onEdit}
         style={styles.value}
       >
-        <Amount variant={useFittingVariant(value, MAX_HEADING_LENGTH)}>{value}</Amount>
+        <Amount variant={useFittingVariant(value, HEADING_DIGIT_COUNT)}>{value}</Amount>
       </Touchable>
       <IconButton icon="plus" label={t('common.increase', { name: itemName })} onPress={() => onStep(1)} />
     </View>

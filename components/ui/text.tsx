@@ -9,6 +9,7 @@ import {
 import type { Hue, Palette } from '@/constants/colors';
 import { SPACING } from '@/constants/layout';
 import { TEXT_VARIANTS, type TextVariant } from '@/constants/typography';
+import { sumValues } from '@/domain/money';
 import { usePalette } from '@/providers/palette-provider';
 
 export const MAX_FONT_SCALE = 1.5;
@@ -49,10 +50,17 @@ export function Amount({ variant = 'strong', style, ...props }: TextProps): Reac
   return <Text variant={variant} numberOfLines={1} style={[styles.amount, style]} {...props} />;
 }
 
-/** The largest variant in which `amount` fits the width of `maxLength` heading characters, or else the smallest. */
-export function useFittingVariant(amount: string, maxLength: number): TextVariant {
+/** In widths of a digit. A separator is narrower, and a letter can be wider. */
+function estimateWidth(text: string): number {
+  return sumValues(
+    [...text].map((character) => (/\d/.test(character) ? 1 : /[\s.,]/.test(character) ? 0.45 : 1.1)),
+  );
+}
+
+/** The largest variant in which `amount` fits the width of `digitCount` heading digits, or else the smallest. */
+export function useFittingVariant(amount: string, digitCount: number): TextVariant {
   const fontScale = Math.min(MAX_FONT_SCALE, useWindowDimensions().fontScale);
-  const fontSize = (TEXT_VARIANTS.heading.fontSize * maxLength) / (amount.length * fontScale);
+  const fontSize = (TEXT_VARIANTS.heading.fontSize * digitCount) / (estimateWidth(amount) * fontScale);
   return (
     (['heading', 'strong', 'label'] as const).find(
       (variant) => TEXT_VARIANTS[variant].fontSize <= fontSize,

@@ -8,8 +8,6 @@ import { listAccessibilityProblems, listLayoutProblems } from '@/dev/screenshots
 import { listStorePaths, SIGNED_OUT_PATHS } from '@/dev/screenshots/routes';
 import { openScreen, SHOP_NAMES, withSampleApp } from '@/dev/screenshots/sample-app';
 
-const OUTPUT_DIRECTORY = 'test-results/screens';
-
 const VARIANTS = [
   { width: 360, height: 640, colorScheme: 'light' },
   { width: 390, height: 844, colorScheme: 'dark' },
@@ -19,6 +17,8 @@ const VARIANTS = [
 const options = z
   .object({ locale: z.string().default('fr-SN'), shop: z.enum(SHOP_NAMES).default('sample') })
   .parse(parseArgs({ options: { locale: { type: 'string' }, shop: { type: 'string' } } }).values);
+
+const outputDirectory = `test-results/screens/${options.shop}-${options.locale}`;
 
 function reportProblem(page: Page, problem: string): void {
   console.error(`${new URL(page.url()).pathname}: ${problem}`);
@@ -31,7 +31,7 @@ async function captureVariants(page: Page, path: string, index: number): Promise
     await Promise.all([page.setViewportSize(viewport), page.emulateMedia({ colorScheme })]);
     await page.waitForTimeout(300);
     await page.screenshot({
-      path: `${OUTPUT_DIRECTORY}/${viewport.width}-${String(index).padStart(2, '0')}.png`,
+      path: `${outputDirectory}/${viewport.width}-${String(index).padStart(2, '0')}.png`,
     });
     const problems = await listLayoutProblems(page);
     if (viewport.width < WIDE_LAYOUT_WIDTH) problems.push(...(await listAccessibilityProblems(page)));
